@@ -1,0 +1,15 @@
+import { run } from "./run.mjs";
+import { whenStale } from "./stale.mjs";
+
+const APP = "apps/mobile";
+const inputs = [
+  "package-lock.json",
+  "packages/shared/src",
+  ...["src", "assets", "public", "index.ts", "app.json"].map((path) => `${APP}/${path}`),
+];
+
+export const buildWebApp = () =>
+  whenStale(
+    { name: "web", label: "Building the web app (about a minute)", inputs, output: `${APP}/dist/index.html` },
+    () => run("expo export --platform web --output-dir dist", { cwd: APP, quiet: true }),
+  );
