@@ -1,0 +1,54 @@
+import { z } from "zod";
+import { EQUIPMENT_CATEGORIES, equipmentFields, equipmentSchema, savedEquipmentSchema } from "../schemas/equipment";
+import { byId, creation, edit, id, nothing, paging, text } from "../schemas/primitives";
+import { defineRoutes } from "./route";
+
+export const equipmentRoutes = defineRoutes({
+  listEquipment: {
+    summary: "A vessel's equipment",
+    method: "GET",
+    path: "/equipment",
+    access: "read",
+    input: z.object({
+      vesselId: id,
+      category: z.enum(EQUIPMENT_CATEGORIES).optional(),
+      q: text().optional(),
+      ...paging,
+    }),
+    output: equipmentSchema,
+    reply: "page",
+  },
+  createEquipment: {
+    summary: "Add an item",
+    method: "POST",
+    path: "/equipment",
+    access: "editLedger",
+    input: equipmentFields.extend({ ...creation, vesselId: id }),
+    output: savedEquipmentSchema,
+    creates: true,
+  },
+  getEquipment: {
+    summary: "One item",
+    method: "GET",
+    path: "/equipment/:id",
+    access: "read",
+    input: byId,
+    output: equipmentSchema,
+  },
+  updateEquipment: {
+    summary: "Edit an item",
+    method: "PATCH",
+    path: "/equipment/:id",
+    access: "editLedger",
+    input: equipmentFields.partial().extend(edit),
+    output: savedEquipmentSchema,
+  },
+  deleteEquipment: {
+    summary: "Delete an item with its tasks and fault codes; its history stays",
+    method: "DELETE",
+    path: "/equipment/:id",
+    access: "editLedger",
+    input: byId,
+    output: nothing,
+  },
+});

@@ -1,0 +1,6 @@
+export * from "./capabilities";
+export * from "./describe-issue";
+export * from "./equipment-label";
+export * from "./field-merge";
+export * from "./plans";
+export * from "./typed-number";

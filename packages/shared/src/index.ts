@@ -1,0 +1,4 @@
+export * from "./contract";
+export * from "./domain";
+export * from "./locales";
+export * from "./schemas";
