@@ -1,0 +1,4 @@
+import type { documentRoutes } from "@ledger/shared";
+import type { Handlers } from "./bind";
+
+export const documentHandlers: Handlers<typeof documentRoutes> = {};

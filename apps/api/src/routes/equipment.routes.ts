@@ -1,0 +1,17 @@
+import type { equipmentRoutes } from "@ledger/shared";
+import {
+  createEquipment,
+  deleteEquipment,
+  getEquipment,
+  listEquipment,
+  updateEquipment,
+} from "../services/ledger/equipment.service";
+import type { Handlers } from "./bind";
+
+export const equipmentHandlers: Handlers<typeof equipmentRoutes> = {
+  createEquipment,
+  deleteEquipment,
+  getEquipment,
+  listEquipment,
+  updateEquipment,
+};

@@ -1,0 +1,4 @@
+import type { faultCodeRoutes } from "@ledger/shared";
+import type { Handlers } from "./bind";
+
+export const faultCodeHandlers: Handlers<typeof faultCodeRoutes> = {};

@@ -1,0 +1,4 @@
+import type { serviceRecordRoutes } from "@ledger/shared";
+import type { Handlers } from "./bind";
+
+export const serviceRecordHandlers: Handlers<typeof serviceRecordRoutes> = {};

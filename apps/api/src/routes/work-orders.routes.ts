@@ -1,0 +1,4 @@
+import type { workOrderRoutes } from "@ledger/shared";
+import type { Handlers } from "./bind";
+
+export const workOrderHandlers: Handlers<typeof workOrderRoutes> = {};

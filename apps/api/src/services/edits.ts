@@ -1,0 +1,10 @@
+import { editTime, mergeFields, type FieldTimes } from "@ledger/shared";
+
+/** The part of an edit that wins over the row's earlier edits, ready to be written, with the new field times. */
+export function winningFields<Fields extends object>(
+  row: { fieldTimes: unknown },
+  fields: Fields,
+  editedAt: string | undefined,
+): Partial<Fields> & { fieldTimes: FieldTimes } {
+  return mergeFields(row.fieldTimes as FieldTimes, fields, editTime(editedAt, new Date()));
+}

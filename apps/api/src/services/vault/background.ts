@@ -1,0 +1,3 @@
+import type { Background } from "../../lib/jobs/queue";
+
+export const vaultBackground: Background = { jobs: [], chores: [] };
