@@ -1,0 +1,2 @@
+export { FirstRun } from "./components/first-run";
+export { VesselHeader } from "./components/vessel-header";
