@@ -10,6 +10,18 @@ enum MessageRole {
   assistant
 }
 
+enum Grounding {
+  manual
+  not_in_manual
+  no_manual
+  manual_unreadable
+}
+
+enum ReplyEngine {
+  built_in
+  model
+}
+
 model DiagnosticSession {
   id          String        @id @default(uuid(7)) @db.Uuid
   vesselId    String        @db.Uuid
@@ -17,6 +29,9 @@ model DiagnosticSession {
   symptom     String
   faultCode   String?
   status      SessionStatus @default(open)
+  resolution  String        @default("")
+  resolvedAt  DateTime?     @db.Timestamptz(3)
+  serviceRecordId String?   @db.Uuid
   createdBy   String?       @db.Uuid
   createdAt   DateTime      @default(now()) @db.Timestamptz(3)
 
@@ -31,12 +46,24 @@ model ChatMessage {
   id        String      @id @default(uuid(7)) @db.Uuid
   vesselId  String      @db.Uuid
   sessionId String      @db.Uuid
+  position  Int
   role      MessageRole
   text      String
   photoKeys String[]    @default([])
+  answers   Json        @default("[]")
+  choice    String?
+  notEmergency Boolean  @default(false)
+  replyTo   String?     @unique @db.Uuid
+  blocks    Json        @default("[]")
+  citations Json        @default("[]")
+  grounding Grounding?
+  engine    ReplyEngine?
+  /// Of a reply: where the diagnosis stands after it.
+  progress  Json?
+  createdBy String?     @db.Uuid
   createdAt DateTime    @default(now()) @db.Timestamptz(3)
 
   session DiagnosticSession @relation(fields: [sessionId], references: [id], onDelete: Cascade)
 
-  @@index([sessionId])
+  @@unique([sessionId, position])
 }

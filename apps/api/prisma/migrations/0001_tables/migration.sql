@@ -8,6 +8,12 @@ CREATE TYPE "SessionStatus" AS ENUM ('open', 'resolved', 'dispatched', 'closed')
 CREATE TYPE "MessageRole" AS ENUM ('user', 'assistant');
 
 -- CreateEnum
+CREATE TYPE "Grounding" AS ENUM ('manual', 'not_in_manual', 'no_manual', 'manual_unreadable');
+
+-- CreateEnum
+CREATE TYPE "ReplyEngine" AS ENUM ('built_in', 'model');
+
+-- CreateEnum
 CREATE TYPE "Urgency" AS ENUM ('low', 'normal', 'urgent');
 
 -- CreateEnum
@@ -114,6 +120,9 @@ CREATE TABLE "DiagnosticSession" (
     "symptom" TEXT NOT NULL,
     "faultCode" TEXT,
     "status" "SessionStatus" NOT NULL DEFAULT 'open',
+    "resolution" TEXT NOT NULL DEFAULT '',
+    "resolvedAt" TIMESTAMPTZ(3),
+    "serviceRecordId" UUID,
     "createdBy" UUID,
     "createdAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
 
@@ -125,9 +134,20 @@ CREATE TABLE "ChatMessage" (
     "id" UUID NOT NULL,
     "vesselId" UUID NOT NULL,
     "sessionId" UUID NOT NULL,
+    "position" INTEGER NOT NULL,
     "role" "MessageRole" NOT NULL,
     "text" TEXT NOT NULL,
     "photoKeys" TEXT[] DEFAULT ARRAY[]::TEXT[],
+    "answers" JSONB NOT NULL DEFAULT '[]',
+    "choice" TEXT,
+    "notEmergency" BOOLEAN NOT NULL DEFAULT false,
+    "replyTo" UUID,
+    "blocks" JSONB NOT NULL DEFAULT '[]',
+    "citations" JSONB NOT NULL DEFAULT '[]',
+    "grounding" "Grounding",
+    "engine" "ReplyEngine",
+    "progress" JSONB,
+    "createdBy" UUID,
     "createdAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
 
     CONSTRAINT "ChatMessage_pkey" PRIMARY KEY ("id")
@@ -365,7 +385,10 @@ CREATE UNIQUE INDEX "Change_vesselId_seq_key" ON "Change"("vesselId", "seq");
 CREATE INDEX "DiagnosticSession_vesselId_id_idx" ON "DiagnosticSession"("vesselId", "id");
 
 -- CreateIndex
-CREATE INDEX "ChatMessage_sessionId_idx" ON "ChatMessage"("sessionId");
+CREATE UNIQUE INDEX "ChatMessage_replyTo_key" ON "ChatMessage"("replyTo");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "ChatMessage_sessionId_position_key" ON "ChatMessage"("sessionId", "position");
 
 -- CreateIndex
 CREATE INDEX "RepairShop_workspaceId_id_idx" ON "RepairShop"("workspaceId", "id");

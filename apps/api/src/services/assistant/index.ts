@@ -1,0 +1,2 @@
+export { readFindings, sayPhrase } from "./findings";
+export { requireSession } from "./session.service";
