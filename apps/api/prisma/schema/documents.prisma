@@ -45,7 +45,17 @@ model Document {
 
   pages DocumentPage[]
 
+  thumbnail DocumentThumbnail?
+
   @@index([vesselId, id])
+}
+
+/// A few kilobytes, drawn when first asked for.
+model DocumentThumbnail {
+  documentId String @id @db.Uuid
+  jpeg       Bytes
+
+  document Document @relation(fields: [documentId], references: [id], onDelete: Cascade)
 }
 
 /// A picture for a chat or a work order: always an upright JPEG with no metadata.
@@ -56,6 +66,8 @@ model Photo {
   fileKey   String
   width     Int
   height    Int
+  /// A copy sized for a work order, so that issuing one resizes nothing.
+  printKey  String
   createdAt DateTime @default(now()) @db.Timestamptz(3)
 
   vessel Vessel @relation(fields: [vesselId], references: [id], onDelete: Cascade)

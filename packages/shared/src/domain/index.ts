@@ -1,5 +1,6 @@
 export * from "./capabilities";
 export * from "./describe-issue";
+export * from "./document-file-name";
 export * from "./equipment-label";
 export * from "./field-merge";
 export * from "./plans";

@@ -1,7 +1,9 @@
 import { z } from "zod";
-import { id, instant } from "./primitives";
+import { id, instant, requiredText } from "./primitives";
 
-export const MAX_UPLOAD_BYTES = 50 * 1024 * 1024;
+export const MAX_UPLOAD_MEGABYTES = 50;
+export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
+export const PDF_TYPE = "application/pdf";
 
 export const DOCUMENT_KINDS = [
   "manual",
@@ -14,6 +16,21 @@ export const DOCUMENT_KINDS = [
   "receipt",
 ] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+/** What a service record carries, and all that a contractor may upload. */
+export const PAPERWORK_KINDS: readonly DocumentKind[] = ["invoice", "receipt", "warranty"];
+
+export const linkedEquipment = z
+  .array(id)
+  .max(500)
+  .nullable()
+  .transform((ids) => [...new Set(ids)]);
+
+export const documentFields = z.object({
+  kind: z.enum(DOCUMENT_KINDS),
+  title: requiredText(),
+  equipmentIds: linkedEquipment,
+});
 
 export const documentSchema = z.object({
   id,
@@ -35,3 +52,6 @@ export const documentSchema = z.object({
   uploadedAt: instant,
 });
 export type VaultDocument = z.infer<typeof documentSchema>;
+
+export const photoSchema = z.object({ key: id, vesselId: id, width: z.int(), height: z.int() });
+export type Photo = z.infer<typeof photoSchema>;

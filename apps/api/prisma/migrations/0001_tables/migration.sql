@@ -209,12 +209,21 @@ CREATE TABLE "Document" (
 );
 
 -- CreateTable
+CREATE TABLE "DocumentThumbnail" (
+    "documentId" UUID NOT NULL,
+    "jpeg" BYTEA NOT NULL,
+
+    CONSTRAINT "DocumentThumbnail_pkey" PRIMARY KEY ("documentId")
+);
+
+-- CreateTable
 CREATE TABLE "Photo" (
     "id" UUID NOT NULL,
     "vesselId" UUID NOT NULL,
     "fileKey" TEXT NOT NULL,
     "width" INTEGER NOT NULL,
     "height" INTEGER NOT NULL,
+    "printKey" TEXT NOT NULL,
     "createdAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
 
     CONSTRAINT "Photo_pkey" PRIMARY KEY ("id")
@@ -470,6 +479,9 @@ ALTER TABLE "WorkOrder" ADD CONSTRAINT "WorkOrder_sessionId_fkey" FOREIGN KEY ("
 
 -- AddForeignKey
 ALTER TABLE "Document" ADD CONSTRAINT "Document_vesselId_fkey" FOREIGN KEY ("vesselId") REFERENCES "Vessel"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "DocumentThumbnail" ADD CONSTRAINT "DocumentThumbnail_documentId_fkey" FOREIGN KEY ("documentId") REFERENCES "Document"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "Photo" ADD CONSTRAINT "Photo_vesselId_fkey" FOREIGN KEY ("vesselId") REFERENCES "Vessel"("id") ON DELETE CASCADE ON UPDATE CASCADE;

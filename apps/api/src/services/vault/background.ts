@@ -1,3 +1,4 @@
+import { sweepIncomingFiles } from "../../lib/incoming-files";
 import type { Background } from "../../lib/jobs/queue";
 
-export const vaultBackground: Background = { jobs: [], chores: [] };
+export const vaultBackground: Background = { jobs: [], chores: [sweepIncomingFiles] };

@@ -1,8 +1,10 @@
 import type { VaultDocument } from "@ledger/shared";
-import { db } from "../../lib/database";
+import { db, type Rows } from "../../lib/database";
+
+export const presentDocument = (row: Rows.Document): VaultDocument => ({
+  ...row,
+  uploadedAt: row.uploadedAt.toISOString(),
+});
 
 export const loadDocuments = async (ids: string[]): Promise<VaultDocument[]> =>
-  (await db().document.findMany({ where: { id: { in: ids } } })).map((row) => ({
-    ...row,
-    uploadedAt: row.uploadedAt.toISOString(),
-  }));
+  (await db().document.findMany({ where: { id: { in: ids } } })).map(presentDocument);
