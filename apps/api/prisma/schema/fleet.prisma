@@ -16,6 +16,16 @@ enum SeatStatus {
   revoked
 }
 
+enum SeatAction {
+  invited
+  resent
+  accepted
+  changed
+  cancelled
+  revoked
+  left
+}
+
 model Workspace {
   id        String    @id @default(uuid(7)) @db.Uuid
   name      String
@@ -68,11 +78,34 @@ model Seat {
   status      SeatStatus
   /// After this the seat counts as revoked.
   endsAt      DateTime?  @db.Timestamptz(3)
+  inviteTokenHash String? @unique
+  inviteExpiresAt DateTime? @db.Timestamptz(3)
+  /// The seat of the admin who made the present link.
+  inviterSeatId String? @db.Uuid
+  mailFailed Boolean @default(false)
   createdAt   DateTime   @default(now()) @db.Timestamptz(3)
 
   workspace Workspace @relation(fields: [workspaceId], references: [id], onDelete: Cascade)
   user      User?     @relation(fields: [userId], references: [id], onDelete: SetNull)
+  events SeatEvent[]
 
   @@index([workspaceId])
   @@index([userId])
+}
+
+/// Holds no names, so that a deleted account leaves none here.
+model SeatEvent {
+  id String @id @default(uuid(7)) @db.Uuid
+  seatId String @db.Uuid
+  actorId String? @db.Uuid
+  action SeatAction
+  role Role
+  vesselIds String[] @db.Uuid
+  endsAt DateTime? @db.Timestamptz(3)
+  createdAt DateTime @default(now()) @db.Timestamptz(3)
+
+  seat Seat @relation(fields: [seatId], references: [id], onDelete: Cascade)
+  actor User? @relation(fields: [actorId], references: [id], onDelete: SetNull)
+
+  @@index([seatId])
 }

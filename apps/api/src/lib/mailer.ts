@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, writeFile } from "node:fs/promises";
+import { mkdir, readdir, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { createTransport, type SendMailOptions } from "nodemailer";
 import { settings } from "../config/settings";
@@ -32,4 +32,10 @@ export async function writeToOutbox(owner: string, mail: Mail): Promise<void> {
   await writeFile(join(outboxDir(), `${owner}-${Date.now()}-${randomUUID().slice(0, 8)}.eml`), message as Buffer, {
     mode: 0o600,
   });
+}
+
+export async function removeFromOutbox(owner: string): Promise<void> {
+  await mkdir(outboxDir(), { recursive: true });
+  const names = (await readdir(outboxDir())).filter((name) => name.includes(owner));
+  await Promise.all(names.map((name) => rm(join(outboxDir(), name), { force: true })));
 }

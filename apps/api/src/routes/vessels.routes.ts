@@ -1,5 +1,21 @@
 import type { vesselRoutes } from "@ledger/shared";
-import { createVessel, getVessel, listVessels } from "../services/fleet/vessel.service";
+import {
+  createVessel,
+  deleteVessel,
+  getVessel,
+  listDeletedVessels,
+  listVessels,
+  restoreVessel,
+  updateVessel,
+} from "../services/fleet/vessel.service";
 import type { Handlers } from "./bind";
 
-export const vesselHandlers: Handlers<typeof vesselRoutes> = { createVessel, getVessel, listVessels };
+export const vesselHandlers: Handlers<typeof vesselRoutes> = {
+  createVessel,
+  deleteVessel,
+  getVessel,
+  listDeletedVessels,
+  listVessels,
+  restoreVessel,
+  updateVessel,
+};

@@ -1,5 +1,15 @@
 import type { workspaceRoutes } from "@ledger/shared";
-import { createWorkspace, getWorkspace, listWorkspaces } from "../services/fleet/workspace.service";
+import { cancelWorkspaceDeletion, requestWorkspaceDeletion } from "../services/fleet/deletion.service";
+import { leaveWorkspace } from "../services/fleet/seat.service";
+import { createWorkspace, getWorkspace, listWorkspaces, updateWorkspace } from "../services/fleet/workspace.service";
 import type { Handlers } from "./bind";
 
-export const workspaceHandlers: Handlers<typeof workspaceRoutes> = { createWorkspace, getWorkspace, listWorkspaces };
+export const workspaceHandlers: Handlers<typeof workspaceRoutes> = {
+  cancelWorkspaceDeletion,
+  createWorkspace,
+  getWorkspace,
+  leaveWorkspace,
+  listWorkspaces,
+  requestWorkspaceDeletion,
+  updateWorkspace,
+};

@@ -1,5 +1,14 @@
 import { nothing } from "../schemas/primitives";
-import { profileFields, signedInSchema, signInFields, signUpFields, userSchema } from "../schemas/user";
+import {
+  linkTokenFields,
+  magicLinkFields,
+  passwordFields,
+  profileFields,
+  signedInSchema,
+  signInFields,
+  signUpFields,
+  userSchema,
+} from "../schemas/user";
 import { defineRoutes } from "./route";
 
 export const accountRoutes = defineRoutes({
@@ -24,6 +33,23 @@ export const accountRoutes = defineRoutes({
     slow: true,
     secret: true,
   },
+  requestMagicLink: {
+    summary: "Mail a one-time sign-in link; for a new address it also creates the account",
+    method: "POST",
+    path: "/auth/magic-link",
+    access: "public",
+    input: magicLinkFields,
+    output: nothing,
+  },
+  redeemMagicLink: {
+    summary: "Sign in with the token of a magic link",
+    method: "POST",
+    path: "/auth/magic-link/redeem",
+    access: "public",
+    input: linkTokenFields,
+    output: signedInSchema,
+    secret: true,
+  },
   signOut: {
     summary: "End this sign-in",
     method: "POST",
@@ -46,6 +72,31 @@ export const accountRoutes = defineRoutes({
     path: "/me",
     access: "account",
     input: profileFields,
+    output: userSchema,
+  },
+  setPassword: {
+    summary: "Set a new password and end all other sign-ins",
+    method: "POST",
+    path: "/me/password",
+    access: "account",
+    input: passwordFields,
+    output: userSchema,
+    slow: true,
+  },
+  requestAccountDeletion: {
+    summary: "Mark this account to be purged in 30 days",
+    method: "POST",
+    path: "/me/deletion",
+    access: "account",
+    input: nothing,
+    output: userSchema,
+  },
+  cancelAccountDeletion: {
+    summary: "Keep this account after all",
+    method: "DELETE",
+    path: "/me/deletion",
+    access: "account",
+    input: nothing,
     output: userSchema,
   },
 });

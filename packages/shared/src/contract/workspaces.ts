@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { byId, id, paging } from "../schemas/primitives";
+import { byId, id, nothing, paging } from "../schemas/primitives";
 import { workspaceFields, workspaceSchema } from "../schemas/workspace";
 import { defineRoutes } from "./route";
 
@@ -27,6 +27,38 @@ export const workspaceRoutes = defineRoutes({
     method: "GET",
     path: "/workspaces/:id",
     access: "read",
+    input: byId,
+    output: workspaceSchema,
+  },
+  updateWorkspace: {
+    summary: "Rename a workspace",
+    method: "PATCH",
+    path: "/workspaces/:id",
+    access: "administer",
+    input: workspaceFields.partial().extend({ id }),
+    output: workspaceSchema,
+  },
+  leaveWorkspace: {
+    summary: "Give up the caller's own seat",
+    method: "POST",
+    path: "/workspaces/:id/leave",
+    access: "read",
+    input: byId,
+    output: nothing,
+  },
+  requestWorkspaceDeletion: {
+    summary: "Mark a workspace to be purged in 30 days",
+    method: "POST",
+    path: "/workspaces/:id/deletion",
+    access: "administer",
+    input: byId,
+    output: workspaceSchema,
+  },
+  cancelWorkspaceDeletion: {
+    summary: "Keep a marked workspace after all",
+    method: "DELETE",
+    path: "/workspaces/:id/deletion",
+    access: "administer",
     input: byId,
     output: workspaceSchema,
   },

@@ -4,6 +4,7 @@ export * from "./equipment";
 export * from "./fault-code";
 export * from "./findings";
 export * from "./primitives";
+export * from "./seat";
 export * from "./service-record";
 export * from "./session";
 export * from "./task";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { LANGUAGES } from "../locales";
-import { email, id, optionalText } from "./primitives";
+import { email, id, instant, optionalText, requiredText } from "./primitives";
 
 export const MIN_PASSWORD_LENGTH = 8;
 const BCRYPT_BYTE_LIMIT = 72;
@@ -23,16 +23,32 @@ export const userSchema = z.object({
   displayName: z.string(),
   locale: z.enum(LANGUAGES).nullable(),
   helmTheme: z.boolean(),
+  hasPassword: z.boolean(),
+  /** Set while the account is marked for deletion. */
+  purgeAt: instant.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
 
 export const signUpFields = z.object({ email, password: newPassword, displayName: optionalText() });
 export const signInFields = z.object({ email, password: hashablePassword.min(1) });
 
+export const magicLinkFields = z.object({ email });
+export const linkTokenFields = z.object({ token: requiredText() });
+
+export const passwordFields = z.object({
+  password: newPassword,
+  /** Not needed for an hour after coming in by magic link, or where there is none. */
+  currentPassword: hashablePassword.nullish(),
+});
+
 export const profileFields = z.object({
   displayName: optionalText(),
   locale: z.enum(LANGUAGES).nullish(),
-  helmTheme: z.boolean().optional(),
+  helmTheme: z
+    .boolean()
+    .nullable()
+    .transform((on) => on ?? false)
+    .optional(),
 });
 
 export const signedInSchema = z.object({ token: z.string(), user: userSchema });

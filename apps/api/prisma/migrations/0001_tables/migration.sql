@@ -38,6 +38,9 @@ CREATE TYPE "Role" AS ENUM ('admin', 'member', 'contractor');
 CREATE TYPE "SeatStatus" AS ENUM ('invited', 'active', 'revoked');
 
 -- CreateEnum
+CREATE TYPE "SeatAction" AS ENUM ('invited', 'resent', 'accepted', 'changed', 'cancelled', 'revoked', 'left');
+
+-- CreateEnum
 CREATE TYPE "EquipmentCategory" AS ENUM ('propulsion', 'generator', 'hvac_chiller', 'bilge', 'inverter_electrical', 'navigation_radar', 'thruster', 'watermaker', 'plumbing', 'other');
 
 -- CreateEnum
@@ -51,6 +54,8 @@ CREATE TABLE "User" (
     "displayName" TEXT NOT NULL DEFAULT '',
     "locale" TEXT,
     "helmTheme" BOOLEAN NOT NULL DEFAULT false,
+    "emailProven" BOOLEAN NOT NULL DEFAULT false,
+    "purgeAt" TIMESTAMPTZ(3),
     "createdAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
 
     CONSTRAINT "User_pkey" PRIMARY KEY ("id")
@@ -60,9 +65,19 @@ CREATE TABLE "User" (
 CREATE TABLE "SignIn" (
     "tokenHash" TEXT NOT NULL,
     "userId" UUID NOT NULL,
+    "mailedAt" TIMESTAMPTZ(3),
     "lastUsedAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
 
     CONSTRAINT "SignIn_pkey" PRIMARY KEY ("tokenHash")
+);
+
+-- CreateTable
+CREATE TABLE "MagicLink" (
+    "tokenHash" TEXT NOT NULL,
+    "email" TEXT NOT NULL,
+    "expiresAt" TIMESTAMPTZ(3) NOT NULL,
+
+    CONSTRAINT "MagicLink_pkey" PRIMARY KEY ("tokenHash")
 );
 
 -- CreateTable
@@ -267,9 +282,27 @@ CREATE TABLE "Seat" (
     "vesselIds" UUID[] DEFAULT ARRAY[]::UUID[],
     "status" "SeatStatus" NOT NULL,
     "endsAt" TIMESTAMPTZ(3),
+    "inviteTokenHash" TEXT,
+    "inviteExpiresAt" TIMESTAMPTZ(3),
+    "inviterSeatId" UUID,
+    "mailFailed" BOOLEAN NOT NULL DEFAULT false,
     "createdAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
 
     CONSTRAINT "Seat_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "SeatEvent" (
+    "id" UUID NOT NULL,
+    "seatId" UUID NOT NULL,
+    "actorId" UUID,
+    "action" "SeatAction" NOT NULL,
+    "role" "Role" NOT NULL,
+    "vesselIds" UUID[],
+    "endsAt" TIMESTAMPTZ(3),
+    "createdAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
+
+    CONSTRAINT "SeatEvent_pkey" PRIMARY KEY ("id")
 );
 
 -- CreateTable
@@ -379,6 +412,9 @@ CREATE UNIQUE INDEX "User_email_key" ON "User"("email");
 CREATE INDEX "SignIn_userId_idx" ON "SignIn"("userId");
 
 -- CreateIndex
+CREATE INDEX "MagicLink_email_idx" ON "MagicLink"("email");
+
+-- CreateIndex
 CREATE INDEX "Job_kind_runAt_idx" ON "Job"("kind", "runAt");
 
 -- CreateIndex
@@ -418,10 +454,16 @@ CREATE INDEX "Photo_vesselId_idx" ON "Photo"("vesselId");
 CREATE INDEX "Vessel_workspaceId_idx" ON "Vessel"("workspaceId");
 
 -- CreateIndex
+CREATE UNIQUE INDEX "Seat_inviteTokenHash_key" ON "Seat"("inviteTokenHash");
+
+-- CreateIndex
 CREATE INDEX "Seat_workspaceId_idx" ON "Seat"("workspaceId");
 
 -- CreateIndex
 CREATE INDEX "Seat_userId_idx" ON "Seat"("userId");
+
+-- CreateIndex
+CREATE INDEX "SeatEvent_seatId_idx" ON "SeatEvent"("seatId");
 
 -- CreateIndex
 CREATE INDEX "Equipment_vesselId_id_idx" ON "Equipment"("vesselId", "id");
@@ -494,6 +536,12 @@ ALTER TABLE "Seat" ADD CONSTRAINT "Seat_workspaceId_fkey" FOREIGN KEY ("workspac
 
 -- AddForeignKey
 ALTER TABLE "Seat" ADD CONSTRAINT "Seat_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE SET NULL ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "SeatEvent" ADD CONSTRAINT "SeatEvent_seatId_fkey" FOREIGN KEY ("seatId") REFERENCES "Seat"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "SeatEvent" ADD CONSTRAINT "SeatEvent_actorId_fkey" FOREIGN KEY ("actorId") REFERENCES "User"("id") ON DELETE SET NULL ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "Equipment" ADD CONSTRAINT "Equipment_vesselId_fkey" FOREIGN KEY ("vesselId") REFERENCES "Vessel"("id") ON DELETE CASCADE ON UPDATE CASCADE;

@@ -1,0 +1,1 @@
+export { listAllWorkspaces, setPlan, type WorkspaceUsage } from "./workspace.service";
