@@ -1,15 +1,18 @@
-import { once } from "node:events";
-import { mkdir } from "node:fs/promises";
-import { createServer } from "node:http";
-import type { AddressInfo } from "node:net";
 import { createApp } from "./app";
 import { loadSettings } from "./config/settings";
-import { openDatabase } from "./lib/database";
+import { listenForCommands } from "./lib/control-socket";
+import { flushCrashReports, startCrashReports } from "./lib/crash-reports";
+import { sqlTransaction } from "./lib/database";
+import { migrate } from "./lib/database/migrate";
 import { releaseAllClaims } from "./lib/jobs/claims";
 import { startJobRunner } from "./lib/jobs/runner";
+import { listen, prepareListener } from "./lib/listener";
 import { log } from "./lib/log";
 import { closeWorkerPools } from "./lib/worker-pool";
 import { background } from "./services/background";
+import { discardUnclaimedFiles } from "./services/files.service";
+import { performAdminCommand } from "./services/operations/admin-commands";
+import { openStorage } from "./services/operations/storage";
 
 export interface RunningServer {
   port: number;
@@ -19,22 +22,29 @@ export interface RunningServer {
 export async function startServer(environment: Record<string, string | undefined>): Promise<RunningServer> {
   const settings = loadSettings(environment);
   log.level = settings.LOG_LEVEL;
-  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-  const closeDatabase = await openDatabase();
-  if (!settings.DATABASE_URL) await releaseAllClaims();
+  await startCrashReports(settings.SENTRY_DSN);
+  const http = await prepareListener();
 
-  const http = createServer(createApp()).listen(settings.PORT, settings.HOST);
-  await once(http, "listening");
-  settings.PORT = (http.address() as AddressInfo).port;
-  const stopJobs = startJobRunner(background.jobs, background.chores);
+  // What has been started, the latest first, which is the order to stop in.
+  const started: (() => Promise<void>)[] = [flushCrashReports];
+  async function stop(): Promise<void> {
+    for (const stopPart of started.splice(0)) await stopPart();
+  }
 
-  return {
-    port: settings.PORT,
-    async stop() {
-      await new Promise((resolve) => http.close(resolve));
-      await stopJobs();
-      await closeWorkerPools();
-      await closeDatabase();
-    },
-  };
+  try {
+    started.unshift(closeWorkerPools, await openStorage());
+    await sqlTransaction((client) => migrate(client));
+    if (!settings.DATABASE_URL) {
+      await releaseAllClaims();
+      await discardUnclaimedFiles();
+      started.unshift(await listenForCommands(performAdminCommand));
+    }
+    const listener = await listen(http, createApp());
+    settings.PORT = listener.port;
+    started.unshift(listener.close, startJobRunner(background.jobs, background.chores));
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { port: settings.PORT, stop };
 }

@@ -2,8 +2,8 @@ import { settings } from "../config/settings";
 
 /** The base of every link. It never comes from a request, whose Host header anyone can set. */
 export function publicUrl(): string {
-  const { PUBLIC_URL, HOST, PORT } = settings();
-  return PUBLIC_URL ?? `http://${HOST.includes(":") ? `[${HOST}]` : HOST}:${PORT}`;
+  const { PUBLIC_URL, HOST, PORT, TLS_CERT } = settings();
+  return PUBLIC_URL ?? `${TLS_CERT ? "https" : "http"}://${HOST.includes(":") ? `[${HOST}]` : HOST}:${PORT}`;
 }
 
 /** A page of the web app, which offers to open the same place in the phone app. */

@@ -7,6 +7,9 @@ import { publicUrl } from "./links";
 
 export type Mail = Pick<SendMailOptions, "to" | "replyTo" | "subject" | "text" | "html" | "attachments" | "messageId">;
 
+// Left to itself, nodemailer waits minutes for a server that has gone silent.
+const PATIENCE = { connectionTimeout: 15_000, greetingTimeout: 30_000, socketTimeout: 120_000 };
+
 export const mailIsOn = (): boolean => settings().SMTP_URL !== undefined;
 
 export const outboxDir = (): string => join(settings().DATA_DIR, "outbox");
@@ -22,7 +25,7 @@ const complete = (mail: Mail): SendMailOptions => ({
 export async function sendMail(mail: Mail): Promise<void> {
   const { SMTP_URL } = settings();
   if (!SMTP_URL) throw new Error("No mail server is set up.");
-  await createTransport(SMTP_URL).sendMail(complete(mail));
+  await createTransport({ url: SMTP_URL, ...PATIENCE }).sendMail(complete(mail));
 }
 
 /** With no mail server, sign-in and invitation mails become files. The name starts with what they belong to. */

@@ -5,6 +5,7 @@ import { fileURLToPath } from "node:url";
 const apiRoot = fileURLToPath(new URL("../..", import.meta.url));
 
 export const MIGRATIONS_DIR = join(apiRoot, "prisma/migrations");
+export const PACKAGE_FILE = join(apiRoot, "../../package.json");
 export const WEB_APP_DIR = join(apiRoot, "../mobile/dist");
 
 /** The built form of `src/workers/<name>.worker.ts`. */

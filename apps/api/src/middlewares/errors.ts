@@ -4,6 +4,7 @@ import { ZodError } from "zod";
 import { ApiError } from "../lib/api-error";
 import { isUniqueViolation } from "../lib/database";
 import { log } from "../lib/log";
+import { outageOf, refusalFor } from "../lib/outage";
 import { visitorOf } from "./visitor";
 
 const MAX_ISSUES_SHOWN = 20;
@@ -16,6 +17,11 @@ interface Failure {
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  const outage = outageOf(error);
+  if (outage) {
+    log.warn({ err: error, outage }, "request refused");
+    return refusalFor(outage);
+  }
   if (isUniqueViolation(error)) return new ApiError(409, "already_exists", "errors.alreadyExists");
   // Express and its body parser mark what is the client's fault with a status.
   const { status } = error as { status?: number };

@@ -21,9 +21,12 @@ const LOADERS: { [Table in SyncedTable]: (ids: string[]) => Promise<SyncedRow<Ta
 };
 
 /** Where to go on from; null if the cursor is not of this database's history. */
-async function readCursor(vesselId: string, cursor: string): Promise<number | null> {
+async function readCursor(vesselId: string, history: string, cursor: string): Promise<number | null> {
+  const [, cursorHistory, seq] = /^(.*):(\d+)$/.exec(cursor) ?? [];
+  if (cursorHistory !== history) return null;
+  // A database put back by other means than a restore keeps its history's name, but falls behind its devices.
   const latest = await db().change.findFirst({ where: { vesselId }, orderBy: { seq: "desc" } });
-  return /^\d+$/.test(cursor) && Number(cursor) <= (latest?.seq ?? 0) ? Number(cursor) : null;
+  return Number(seq) <= (latest?.seq ?? 0) ? Number(seq) : null;
 }
 
 export async function listChanges(
@@ -31,7 +34,8 @@ export async function listChanges(
   { id: vesselId, cursor }: RouteInput<"listChanges">,
 ): Promise<Changes> {
   await requireVessel(caller, vesselId, "read");
-  const after = cursor ? await readCursor(vesselId, cursor) : 0;
+  const history = (await db().history.findFirst())?.id ?? "first";
+  const after = cursor ? await readCursor(vesselId, history, cursor) : 0;
   const changes = await db().change.findMany({
     where: { vesselId, seq: { gt: after ?? 0 } },
     orderBy: { seq: "asc" },
@@ -50,7 +54,7 @@ export async function listChanges(
   return {
     rows: rows as Changes["rows"],
     removed,
-    cursor: String(changes.at(-1)?.seq ?? after ?? 0),
+    cursor: `${history}:${changes.at(-1)?.seq ?? after ?? 0}`,
     more: changes.length === CHANGES_PER_PAGE,
     restarted: after === null,
   };

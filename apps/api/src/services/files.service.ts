@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { fromNow, HOUR } from "../lib/clock";
+import { fromNow, HOUR, MINUTE } from "../lib/clock";
+import { db } from "../lib/database";
 import { fileStore } from "../lib/file-store";
 import { enqueue, withdraw, type JobKind } from "../lib/jobs/queue";
 
@@ -10,7 +11,11 @@ export const removeFileJob: JobKind<{ key: string }> = {
   name: "remove-file",
   concurrency: 2,
   maxAttempts: 1000,
-  run: ({ key }) => fileStore().remove(key),
+  async run({ key }) {
+    // A backup under way may hold rows that still name the file.
+    const held = await db().backupHold.count({ where: { until: { gt: new Date() } } });
+    await (held ? enqueue(removeFileJob, { key }, { runAt: fromNow(MINUTE) }) : fileStore().remove(key));
+  },
 };
 
 /**
@@ -38,3 +43,8 @@ export async function keepFile(key: string): Promise<void> {
 
 /** Call in the transaction that drops the last reference. A key that ends in `/` takes everything below it. */
 export const discardFile = (key: string): Promise<void> => enqueue(removeFileJob, { key });
+
+/** For a process that knows itself to be the only one: what its predecessor left half stored can go at once. */
+export async function discardUnclaimedFiles(): Promise<void> {
+  await db().job.updateMany({ where: { kind: removeFileJob.name }, data: { runAt: new Date() } });
+}

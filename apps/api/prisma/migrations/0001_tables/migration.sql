@@ -397,6 +397,21 @@ CREATE TABLE "QrAccess" (
 );
 
 -- CreateTable
+CREATE TABLE "History" (
+    "id" UUID NOT NULL,
+
+    CONSTRAINT "History_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "BackupHold" (
+    "id" UUID NOT NULL,
+    "until" TIMESTAMPTZ(3) NOT NULL,
+
+    CONSTRAINT "BackupHold_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
 CREATE TABLE "DocumentPage" (
     "documentId" UUID NOT NULL,
     "page" INTEGER NOT NULL,

@@ -1,12 +1,11 @@
 import { AsyncLocalStorage } from "node:async_hooks";
 import { PrismaPg } from "@prisma/adapter-pg";
 import pg from "pg";
-import { settings } from "../../config/settings";
+import { blame, settings } from "../../config/settings";
 import { Prisma, PrismaClient } from "../../generated/prisma/client";
 import { MINUTE } from "../clock";
 import { log } from "../log";
 import { startEmbeddedDatabase } from "./embedded";
-import { migrate } from "./migrate";
 
 export { Prisma };
 export type * as Rows from "../../generated/prisma/client";
@@ -18,26 +17,43 @@ interface OpenTransaction {
 }
 
 const ambient = new AsyncLocalStorage<OpenTransaction>();
+let pool: pg.Pool;
 let prisma: PrismaClient;
 
-/** Opens and migrates the database; the result closes it. */
+/** Opens the database as it is, unmigrated; the result closes it. */
 export async function openDatabase(): Promise<() => Promise<void>> {
   const { DATABASE_URL, DATA_DIR } = settings();
-  const embedded = DATABASE_URL ? undefined : await startEmbeddedDatabase(DATA_DIR);
-  const pool = new pg.Pool(embedded?.poolConfig ?? { connectionString: DATABASE_URL });
-  pool.on("error", (err) => log.warn({ err }, "database connection lost"));
-  const close = async (): Promise<void> => {
-    await pool.end();
+  const embedded = DATABASE_URL ? undefined : await startEmbeddedDatabase(DATA_DIR).catch(blame("DATA_DIR"));
+  const opened = new pg.Pool(
+    embedded?.poolConfig ?? { connectionString: DATABASE_URL, connectionTimeoutMillis: MINUTE / 2, keepAlive: true },
+  );
+  // An error with no listener would end the process. The pool replaces a broken connection by itself.
+  opened.on("error", () => undefined);
+  opened.on("connect", (client) => client.on("error", (err) => log.warn({ err }, "database connection lost")));
+  await opened.query("SELECT 1").catch(blame(DATABASE_URL ? "DATABASE_URL" : "DATA_DIR"));
+  pool = opened;
+  prisma = new PrismaClient({ adapter: new PrismaPg(opened) });
+  return async () => {
+    await opened.end();
     await embedded?.stop();
   };
+}
+
+/** A transaction in plain SQL, for work on the schema or on every table. Use no `db()` inside it. */
+export async function sqlTransaction<Result>(work: (client: pg.ClientBase) => Promise<Result>): Promise<Result> {
+  const client = await pool.connect();
   try {
-    await migrate(pool);
+    await client.query("BEGIN");
+    const result = await work(client);
+    await client.query("COMMIT");
+    return result;
   } catch (error) {
-    await close();
+    // Where even this fails, the connection is gone, and its transaction with it.
+    await client.query("ROLLBACK").catch(() => undefined);
     throw error;
+  } finally {
+    client.release();
   }
-  prisma = new PrismaClient({ adapter: new PrismaPg(pool) });
-  return close;
 }
 
 /** The transaction under way, if any. The embedded database has one connection, so going around it would hang. */

@@ -1,9 +1,9 @@
-import { copyFile, mkdir, open, rm, stat, writeFile } from "node:fs/promises";
-import { dirname, join } from "node:path";
+import { copyFile, mkdir, open, readdir, rm, stat, writeFile } from "node:fs/promises";
+import { dirname, join, relative, sep } from "node:path";
 import type { FileStore } from "./file-store";
 
-async function sync(path: string): Promise<void> {
-  const handle = await open(path);
+async function sync(path: string, flags: "r" | "r+"): Promise<void> {
+  const handle = await open(path, flags);
   await handle.sync().finally(() => handle.close());
 }
 
@@ -13,7 +13,7 @@ export function diskStore(root: string): FileStore {
     await mkdir(dirname(path), { recursive: true });
     try {
       await fill(path);
-      await Promise.all([sync(path), process.platform !== "win32" && sync(dirname(path))]);
+      await Promise.all([sync(path, "r+"), process.platform !== "win32" && sync(dirname(path), "r")]);
     } catch (error) {
       await rm(path, { force: true });
       throw error;
@@ -25,6 +25,13 @@ export function diskStore(root: string): FileStore {
     copy: (from, to) => create(to, (path) => copyFile(join(root, from), path)),
     read: async (key, range) => (await open(join(root, key))).createReadStream(range),
     size: async (key) => (await stat(join(root, key))).size,
+    async list() {
+      await mkdir(root, { recursive: true });
+      const entries = await readdir(root, { recursive: true, withFileTypes: true });
+      return entries
+        .filter((entry) => entry.isFile())
+        .map(({ parentPath, name }) => relative(root, join(parentPath, name)).replaceAll(sep, "/"));
+    },
     remove: (key) => rm(join(root, key), { recursive: true, force: true }),
   };
 }

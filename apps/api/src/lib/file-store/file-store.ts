@@ -13,6 +13,8 @@ export interface FileStore {
   read(key: string, range?: ByteRange): Promise<Readable>;
   size(key: string): Promise<number>;
   copy(from: string, to: string): Promise<void>;
+  /** Every key in the store. */
+  list(): Promise<string[]>;
   /** Removes a file, or everything below a key that ends in `/`. What is missing is no error. */
   remove(key: string): Promise<void>;
 }

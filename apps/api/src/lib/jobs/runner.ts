@@ -1,10 +1,12 @@
 import { HOUR } from "../clock";
 import { transaction, type Rows } from "../database";
 import { log } from "../log";
+import { outageOf } from "../outage";
 import { claimJob, finishJob, LEASE_MS, releaseClaim, renewClaim } from "./claims";
 import { jobEvents, PermanentFailure, type Chore, type JobKind } from "./queue";
 
 const POLL_MS = 1000;
+const OUTAGE_RETRY_MS = 5000;
 
 const retryDelay = (attempts: number): number => Math.min(1000 * 3 ** attempts, HOUR);
 
@@ -22,6 +24,8 @@ async function perform(kind: JobKind<never>, job: Rows.Job, signal: AbortSignal)
   } catch (err) {
     if (signal.aborted) return await releaseClaim(job, 0, job.attempts - 1);
     log.warn({ err, job: kind.name, attempt: job.attempts }, "job failed");
+    // An outage is not the job's fault, so it costs no attempt.
+    if (outageOf(err)) return await releaseClaim(job, OUTAGE_RETRY_MS, job.attempts - 1);
     if (job.attempts < kind.maxAttempts && !(err instanceof PermanentFailure))
       return await releaseClaim(job, retryDelay(job.attempts));
     await transaction(async () => {
@@ -44,7 +48,7 @@ export function startJobRunner(kinds: JobKind<never>[], chores: Chore[]): () => 
 
   function track(name: string, work: Promise<unknown>): void {
     const settled = work
-      .catch((err) => log.error({ err, job: name }, "background work failed"))
+      .catch((err) => log[outageOf(err) ? "warn" : "error"]({ err, job: name }, "background work failed"))
       .finally(() => underWay.delete(settled));
     underWay.set(settled, name);
   }
