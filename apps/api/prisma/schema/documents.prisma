@@ -44,6 +44,7 @@ model Document {
   vessel Vessel @relation(fields: [vesselId], references: [id], onDelete: Cascade)
 
   pages DocumentPage[]
+  index DocumentIndex?
 
   thumbnail DocumentThumbnail?
 

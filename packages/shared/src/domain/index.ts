@@ -3,6 +3,7 @@ export * from "./describe-issue";
 export * from "./document-file-name";
 export * from "./emergencies";
 export * from "./equipment-label";
+export * from "./fault-code-forms";
 export * from "./field-merge";
 export * from "./mentions";
 export * from "./plans";

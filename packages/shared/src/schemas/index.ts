@@ -5,6 +5,7 @@ export * from "./fault-code";
 export * from "./findings";
 export * from "./primitives";
 export * from "./seat";
+export * from "./search";
 export * from "./service-record";
 export * from "./session";
 export * from "./task";

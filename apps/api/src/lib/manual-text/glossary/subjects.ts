@@ -1,0 +1,16 @@
+/** What a page or a question is about, apart from the machinery. */
+export const SUBJECTS = `
+troubleshooting, trouble shooting, fault finding, problem solving, fault tracing, diagnosis | localización de averías, solución de problemas, resolución de problemas, diagnóstico | ricerca guasti, risoluzione dei problemi, diagnosi, inconvenienti | dépannage, recherche de pannes, diagnostic, incidents | Fehlersuche, Fehlerbehebung, Störungssuche, Störungsbeseitigung, Diagnose | resolução de problemas, deteção de avarias, diagnóstico
+problem, symptom, trouble | problema, síntoma | problema, sintomo, inconveniente | problème, symptôme | Problem, Symptom | problema, sintoma
+cause, reason | causa, motivo | causa, motivo | cause, raison | Ursache, Grund | causa, motivo
+remedy, solution, corrective action, what to do action, recommendation, countermeasure | solución, remedio | rimedio, soluzione | remède, solution | Abhilfe, Lösung, Behebung, Maßnahme | solução, correção
+fault, error, failure, malfunction, fail, faulty, defective, defect | fallo, falla, error, avería, defectuoso | guasto, errore, anomalia, avaria, difettoso | défaut, erreur, panne, anomalie, défaillance, défectueux | Fehler, Störung, Ausfall, defekt | falha, erro, avaria, defeito
+code, dtc | código | codice | code | Code | código
+specification, specs, technical data, characteristics, ratings | especificaciones, datos técnicos, características | specifiche, dati tecnici, caratteristiche | spécifications, données techniques, caractéristiques | technische Daten, Spezifikation, Kenndaten | especificações, dados técnicos, características
+part number, part no, p/n, order number, order no, article number, item number, ref no, art no, catalog number, order code, part code | número de pieza, referencia, número de parte, código de pieza | codice ricambio, numero di parte, codice articolo, numero pezzo | référence, numéro de pièce, code article | Teilenummer, Artikelnummer, Bestellnummer, Ersatzteilnummer, Teile-Nr, Art-Nr | referência, número da peça, código da peça
+spare, spare part, parts list, replacement part, accessories | repuesto, recambio, lista de piezas, accesorios | ricambio, elenco parti, accessori | pièce de rechange, pièces détachées, liste des pièces, accessoires | Ersatzteil, Teileliste, Zubehör | sobresselente, peça de substituição, lista de peças, acessórios
+maintenance, service, servicing, upkeep | mantenimiento, revisión | manutenzione, tagliando | entretien, maintenance, révision | Wartung, Instandhaltung, Pflege | manutenção, revisão
+interval, often, every, schedule, periodic, periodically, regularly | intervalo, cada, periódico, con qué frecuencia | intervallo, ogni, periodico | intervalle, tous, toutes, périodique, périodicité | Intervall, oft, alle, regelmäßig | intervalo, cada, periódico, com que frequência
+warranty, guarantee, liability, disclaimer, copyright, trademark, conformity | garantía, responsabilidad, conformidad | garanzia, responsabilità, conformità | garantie, responsabilité, conformité | Garantie, Gewährleistung, Haftung, Konformität | garantia, responsabilidade, conformidade
+contents, index | índice, contenido | indice, sommario | sommaire, table des matières, index | Inhalt, Inhaltsverzeichnis, Stichwortverzeichnis | índice, conteúdo
+`;

@@ -1,0 +1,41 @@
+import { availableParallelism } from "node:os";
+import sharp, { type Sharp } from "sharp";
+import { SECOND } from "../../lib/clock";
+import { fileStore } from "../../lib/file-store";
+import { workerPool } from "../../lib/worker-pool";
+
+export const THREADS = availableParallelism() > 2 ? 2 : 1;
+
+export const pdfWorkers = workerPool<typeof import("../../workers/pdf.worker")>("pdf", {
+  maxThreads: THREADS,
+  idleTimeout: 30 * SECOND,
+});
+
+export const ocrWorkers = workerPool<typeof import("../../workers/ocr.worker")>("ocr", {
+  maxThreads: THREADS,
+  idleTimeout: 10 * SECOND,
+  // Tesseract answers from a thread of its own, whose messages a blocked worker would never see.
+  atomics: "disabled",
+});
+
+const DRAWING_LIMIT_MS = 60 * SECOND;
+
+/** In shared memory, so that handing it to workers copies nothing. */
+export async function loadFile(fileKey: string): Promise<Uint8Array> {
+  const bytes = new Uint8Array(new SharedArrayBuffer(await fileStore().size(fileKey)));
+  let filled = 0;
+  for await (const chunk of (await fileStore().read(fileKey)) as AsyncIterable<Buffer>) {
+    bytes.set(chunk, filled);
+    filled += chunk.length;
+  }
+  return bytes;
+}
+
+export async function drawnPage(bytes: Uint8Array, page: number, width?: number): Promise<Sharp> {
+  const { data, ...raw } = await pdfWorkers.run("draw", { bytes, page, width }, AbortSignal.timeout(DRAWING_LIMIT_MS));
+  return sharp(data, { raw }).removeAlpha();
+}
+
+export async function renderPage(fileKey: string, page: number, width: number): Promise<Buffer> {
+  return (await drawnPage(await loadFile(fileKey), page, width)).jpeg({ quality: 80 }).toBuffer();
+}

@@ -1,0 +1,58 @@
+import { languageOf, type TextLanguage } from "../lib/manual-text/languages";
+import { packIndex, type PackedIndex, type PageContent } from "../lib/manual-text/postings";
+import { layOut } from "../lib/page-layout";
+import { blocksText, type Block } from "../lib/page-layout/blocks";
+import { pageDrawing, type Drawing } from "../lib/pdf/page-drawing";
+import { pageWords } from "../lib/pdf/page-words";
+import { drawPage, withPage, withPdf, type Bitmap } from "../lib/pdf/pdfium";
+
+/** As stored: blocks stay JSON between the workers and the database, so the event loop never parses a whole manual. */
+export interface StoredPage {
+  page: number;
+  language: TextLanguage;
+  blocks: string;
+  awaitsOcr: boolean;
+}
+
+const OCR_DOTS_PER_POINT = 200 / 72;
+const OCR_LONG_SIDE = { least: 2000, most: 3600 };
+
+/** Little text beside a large picture or lettering drawn as outlines, or text in a font that maps to no letters. */
+function needsOcr(text: string, { pictured, paths }: Drawing): boolean {
+  const letters = text.replace(/[^\p{L}\p{N}]/gu, "").length;
+  const garbled = text.length > 200 && letters < text.length / 3 && !text.includes("…");
+  return garbled || (letters < 150 && pictured > 0.4) || (letters < 20 && (pictured > 0.1 || paths > 100));
+}
+
+export const countPages = (bytes: Uint8Array): Promise<number> => withPdf(bytes, ({ pageCount }) => pageCount);
+
+export function readText({ bytes, from, to }: { bytes: Uint8Array; from: number; to: number }): Promise<StoredPage[]> {
+  return withPdf(bytes, (pdf) => {
+    let language: TextLanguage = "en";
+    return Array.from({ length: to - from + 1 }, (_, offset): StoredPage => {
+      const read = withPage(pdf, from + offset, (page): { blocks: Block[]; drawing: Drawing } => {
+        const { words, quarters } = pageWords(pdf, page);
+        const drawing = pageDrawing(pdf, page, quarters);
+        return { blocks: layOut(words, drawing.rules), drawing };
+      });
+      const text = blocksText(read?.blocks ?? []);
+      language = languageOf(text, language);
+      const awaitsOcr = read !== undefined && needsOcr(text, read.drawing);
+      return { page: from + offset, language, blocks: JSON.stringify(read?.blocks ?? []), awaitsOcr };
+    });
+  });
+}
+
+export const buildIndex = (pages: StoredPage[]): PackedIndex =>
+  packIndex(pages.map(({ page, language, blocks }): PageContent => ({ page, language, blocks: JSON.parse(blocks) })));
+
+/** Without a `width`, at the size that suits OCR. */
+export function draw({ bytes, page, width }: { bytes: Uint8Array; page: number; width?: number }): Promise<Bitmap> {
+  return withPdf(bytes, (pdf) =>
+    drawPage(pdf, page, (across, down) => {
+      const long = Math.max(across, down);
+      const pixels = Math.min(Math.max(long * OCR_DOTS_PER_POINT, OCR_LONG_SIDE.least), OCR_LONG_SIDE.most);
+      return width ?? (across * pixels) / long;
+    }),
+  );
+}
