@@ -415,9 +415,22 @@ CREATE TABLE "BackupHold" (
 CREATE TABLE "DocumentPage" (
     "documentId" UUID NOT NULL,
     "page" INTEGER NOT NULL,
-    "text" TEXT NOT NULL,
+    "language" TEXT NOT NULL,
+    "blocks" TEXT NOT NULL,
+    "awaitsOcr" BOOLEAN NOT NULL,
 
     CONSTRAINT "DocumentPage_pkey" PRIMARY KEY ("documentId","page")
+);
+
+-- CreateTable
+CREATE TABLE "DocumentIndex" (
+    "id" UUID NOT NULL,
+    "documentId" UUID NOT NULL,
+    "terms" TEXT NOT NULL,
+    "postings" BYTEA NOT NULL,
+    "pages" JSONB NOT NULL,
+
+    CONSTRAINT "DocumentIndex_pkey" PRIMARY KEY ("id")
 );
 
 -- CreateIndex
@@ -504,6 +517,9 @@ CREATE UNIQUE INDEX "QrAccess_token_key" ON "QrAccess"("token");
 -- CreateIndex
 CREATE INDEX "QrAccess_vesselId_id_idx" ON "QrAccess"("vesselId", "id");
 
+-- CreateIndex
+CREATE UNIQUE INDEX "DocumentIndex_documentId_key" ON "DocumentIndex"("documentId");
+
 -- AddForeignKey
 ALTER TABLE "SignIn" ADD CONSTRAINT "SignIn_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
@@ -575,3 +591,6 @@ ALTER TABLE "QrAccess" ADD CONSTRAINT "QrAccess_vesselId_fkey" FOREIGN KEY ("ves
 
 -- AddForeignKey
 ALTER TABLE "DocumentPage" ADD CONSTRAINT "DocumentPage_documentId_fkey" FOREIGN KEY ("documentId") REFERENCES "Document"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "DocumentIndex" ADD CONSTRAINT "DocumentIndex_documentId_fkey" FOREIGN KEY ("documentId") REFERENCES "Document"("id") ON DELETE CASCADE ON UPDATE CASCADE;

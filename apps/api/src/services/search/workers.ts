@@ -1,6 +1,6 @@
 import { availableParallelism } from "node:os";
 import sharp, { type Sharp } from "sharp";
-import { SECOND } from "../../lib/clock";
+import { MINUTE } from "../../lib/clock";
 import { fileStore } from "../../lib/file-store";
 import { workerPool } from "../../lib/worker-pool";
 
@@ -8,17 +8,17 @@ export const THREADS = availableParallelism() > 2 ? 2 : 1;
 
 export const pdfWorkers = workerPool<typeof import("../../workers/pdf.worker")>("pdf", {
   maxThreads: THREADS,
-  idleTimeout: 30 * SECOND,
+  idleTimeout: MINUTE / 2,
 });
 
 export const ocrWorkers = workerPool<typeof import("../../workers/ocr.worker")>("ocr", {
   maxThreads: THREADS,
-  idleTimeout: 10 * SECOND,
+  idleTimeout: MINUTE / 6,
   // Tesseract answers from a thread of its own, whose messages a blocked worker would never see.
   atomics: "disabled",
 });
 
-const DRAWING_LIMIT_MS = 60 * SECOND;
+const DRAWING_LIMIT_MS = MINUTE;
 
 /** In shared memory, so that handing it to workers copies nothing. */
 export async function loadFile(fileKey: string): Promise<Uint8Array> {
