@@ -2,7 +2,13 @@ import { LANGUAGES, type Language } from "@ledger/shared";
 import type { TextLanguage } from "../languages";
 import { stem } from "../stem";
 import { wordsOf } from "../words";
+import { ACTIONS } from "./actions";
+import { DOMESTIC } from "./domestic";
+import { ELECTRICS } from "./electrics";
+import { MACHINERY } from "./machinery";
+import { MEASURES } from "./measures";
 import { SUBJECTS } from "./subjects";
+import { SYMPTOMS } from "./symptoms";
 
 interface Phrase {
   stems: string[];
@@ -19,7 +25,9 @@ const entries = (lines: string): string[][][] =>
 /** A concept is named for its first English word: `#fuel-filter`. */
 const conceptOf = (entry: string[][]): string => `#${entry[0]?.[0]?.replaceAll(" ", "-")}`;
 
-export const GLOSSARY = [SUBJECTS].flatMap(entries);
+export const GLOSSARY = [SUBJECTS, SYMPTOMS, MEASURES, ACTIONS, MACHINERY, ELECTRICS, DOMESTIC].flatMap(entries);
+export const SYMPTOM_CONCEPTS = new Set(entries(SYMPTOMS).map(conceptOf));
+export const MEASURE_CONCEPTS = new Set(entries(MEASURES).map(conceptOf));
 
 function phrasesOf(language: Language): Map<string, Phrase[]> {
   const byFirstStem = new Map<string, Phrase[]>();

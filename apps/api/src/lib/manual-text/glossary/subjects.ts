@@ -3,7 +3,7 @@ export const SUBJECTS = `
 troubleshooting, trouble shooting, fault finding, problem solving, fault tracing, diagnosis | localización de averías, solución de problemas, resolución de problemas, diagnóstico | ricerca guasti, risoluzione dei problemi, diagnosi, inconvenienti | dépannage, recherche de pannes, diagnostic, incidents | Fehlersuche, Fehlerbehebung, Störungssuche, Störungsbeseitigung, Diagnose | resolução de problemas, deteção de avarias, diagnóstico
 problem, symptom, trouble | problema, síntoma | problema, sintomo, inconveniente | problème, symptôme | Problem, Symptom | problema, sintoma
 cause, reason | causa, motivo | causa, motivo | cause, raison | Ursache, Grund | causa, motivo
-remedy, solution, corrective action, what to do action, recommendation, countermeasure | solución, remedio | rimedio, soluzione | remède, solution | Abhilfe, Lösung, Behebung, Maßnahme | solução, correção
+remedy, solution, corrective action, action, recommendation, countermeasure | solución, remedio | rimedio, soluzione | remède, solution | Abhilfe, Lösung, Behebung, Maßnahme | solução, correção
 fault, error, failure, malfunction, fail, faulty, defective, defect | fallo, falla, error, avería, defectuoso | guasto, errore, anomalia, avaria, difettoso | défaut, erreur, panne, anomalie, défaillance, défectueux | Fehler, Störung, Ausfall, defekt | falha, erro, avaria, defeito
 code, dtc | código | codice | code | Code | código
 specification, specs, technical data, characteristics, ratings | especificaciones, datos técnicos, características | specifiche, dati tecnici, caratteristiche | spécifications, données techniques, caractéristiques | technische Daten, Spezifikation, Kenndaten | especificações, dados técnicos, características
