@@ -17,10 +17,10 @@ async function onPostgres(sql) {
 }
 
 /** Settings for a server with nothing stored: embedded, or on the PostgreSQL server of TEST_DATABASE_URL. */
-export async function emptyStorage() {
+export async function emptyStorage({ embedded = !process.env.TEST_DATABASE_URL } = {}) {
   const DATA_DIR = mkdtempSync(join(tmpdir(), "ledger-test-"));
   const removeFolder = () => rmSync(DATA_DIR, { recursive: true, force: true });
-  if (!process.env.TEST_DATABASE_URL) {
+  if (embedded) {
     cpSync(EMPTY_DATABASE, join(DATA_DIR, "database"), { recursive: true });
     return { settings: { DATA_DIR }, remove: async () => removeFolder() };
   }

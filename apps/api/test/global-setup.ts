@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync } from "node:fs";
 import { dirname } from "node:path";
 import { buildServer } from "../../../scripts/lib/steps.mjs";
-import { openDurablePglite } from "../src/lib/database/durable-pglite";
+import { createPglite } from "../src/lib/database/durable-pglite";
 import { EMPTY_DATABASE } from "./data-dir";
 
 export default async function setUp() {
@@ -9,5 +9,5 @@ export default async function setUp() {
   await buildServer();
   if (existsSync(EMPTY_DATABASE)) return;
   mkdirSync(dirname(EMPTY_DATABASE), { recursive: true });
-  await (await openDurablePglite(EMPTY_DATABASE, () => {})).close();
+  await createPglite(EMPTY_DATABASE);
 }

@@ -9,10 +9,14 @@ const path = z.string().transform((given) => resolve(given));
 /** How many proxies stand before the server, or their addresses. Never "all": a client could then name its own address. */
 const proxies = z
   .string()
-  .transform((given) => (given === "true" ? 1 : /^\d+$/.test(given) ? Number(given) : given))
+  .transform((given) => {
+    if (/^(false|0)$/.test(given)) return undefined;
+    if (given === "true") return 1;
+    return /^\d+$/.test(given) ? Number(given) : given;
+  })
   .refine((given) => {
     try {
-      return Boolean(given && express().set("trust proxy", given));
+      return Boolean(express().set("trust proxy", given));
     } catch {
       return false;
     }

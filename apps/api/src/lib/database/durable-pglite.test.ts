@@ -10,7 +10,7 @@ test("every commit reaches fsync before it is acknowledged", async () => {
   onTestFinished(() => rmSync(folder, { recursive: true }));
   cpSync(EMPTY_DATABASE, folder, { recursive: true });
   const fsync = vi.fn();
-  const db = await openDurablePglite(folder, fsync);
+  const db = await openDurablePglite(folder, { fsync, halt: vi.fn() });
   await db.exec("CREATE TABLE readings (hours int)");
   for (const hours of [1, 2, 3]) {
     fsync.mockClear();

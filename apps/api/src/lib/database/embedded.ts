@@ -1,8 +1,11 @@
+import { execFile } from "node:child_process";
 import { once } from "node:events";
+import { existsSync } from "node:fs";
 import { rm } from "node:fs/promises";
 import { Socket } from "node:net";
 import { join } from "node:path";
 import { setTimeout as pause } from "node:timers/promises";
+import { promisify } from "node:util";
 import { Worker } from "node:worker_threads";
 import type { PoolConfig } from "pg";
 import lockfile from "proper-lockfile";
@@ -43,10 +46,22 @@ function socketTo(path: string): Socket {
   return socket;
 }
 
+/** Creating a database takes 300 MB more than running one, and only the end of a process gives all of that back. */
+async function createIfMissing(directory: string): Promise<void> {
+  if (!existsSync(directory)) await promisify(execFile)(process.execPath, [workerFile("new-database"), directory]);
+}
+
+/** The worker speaks when it is ready, and again when it has closed the database. */
+const wordFrom = (worker: Worker): Promise<unknown> =>
+  Promise.race([
+    once(worker, "message"),
+    once(worker, "exit").then(() => Promise.reject(new Error("The database halted. The disk may be full or failing."))),
+  ]);
+
 async function startWorker(directory: string, socketPath: string): Promise<Worker> {
   if (process.platform !== "win32") await rm(socketPath, { force: true });
   const worker = new Worker(workerFile("embedded-database"), { workerData: { directory, socketPath } });
-  await once(worker, "message");
+  await wordFrom(worker);
   return worker;
 }
 
@@ -58,7 +73,7 @@ async function keepRunning(first: Worker, reopen: () => Promise<Worker>, stoppin
     try {
       worker ??= await reopen();
       if (stopping.aborted) worker.postMessage("close");
-      await once(worker, "message");
+      await wordFrom(worker);
       await worker.terminate();
       return;
     } catch (err) {
@@ -73,7 +88,9 @@ async function keepRunning(first: Worker, reopen: () => Promise<Worker>, stoppin
 export async function startEmbeddedDatabase(dataDir: string): Promise<EmbeddedDatabase> {
   const unlock = await lockFolder(dataDir);
   const socket = await privateSocket();
-  const open = (): Promise<Worker> => startWorker(join(dataDir, "database"), socket.path);
+  const directory = join(dataDir, "database");
+  await createIfMissing(directory);
+  const open = (): Promise<Worker> => startWorker(directory, socket.path);
   const stopping = new AbortController();
   const running = keepRunning(await open(), open, stopping.signal);
   return {
