@@ -1,14 +1,24 @@
 import type { Language } from "@ledger/shared";
 import type { z } from "zod";
 import advice from "./data/advice.json" with { type: "json" };
+import bilge from "./data/bilge.json" with { type: "json" };
+import cooling from "./data/cooling.json" with { type: "json" };
+import deck from "./data/deck.json" with { type: "json" };
+import drive from "./data/drive.json" with { type: "json" };
+import electrical from "./data/electrical.json" with { type: "json" };
 import engine from "./data/engine.json" with { type: "json" };
+import navigation from "./data/navigation.json" with { type: "json" };
 import parts from "./data/parts.json" with { type: "json" };
+import starting from "./data/starting.json" with { type: "json" };
 import tools from "./data/tools.json" with { type: "json" };
+import water from "./data/water.json" with { type: "json" };
 import { partListSchema, systemSchema, wordListSchema, type Check, type playbookSchema, type Words } from "./schema";
 
 export type Playbook = z.infer<typeof playbookSchema> & { id: string; titleKey: string };
 
-const systems = [engine].map((system) => systemSchema.parse(system));
+const systems = [engine, drive, starting, electrical, cooling, bilge, deck, water, navigation].map((system) =>
+  systemSchema.parse(system),
+);
 
 /** In order of precedence: of two faults that a symptom fits equally, the earlier is worked through. */
 export const PLAYBOOKS: Playbook[] = systems.flatMap((system) =>
