@@ -3,13 +3,14 @@ import { dirname, join } from "node:path";
 import type { Language } from "@ledger/shared";
 import sharp from "sharp";
 import { createWorker, OEM, PSM, type Line, type Worker } from "tesseract.js";
-import { languageOf, type TextLanguage } from "../lib/manual-text/languages";
+import { languageOf } from "../lib/manual-text/language-of";
+import type { TextLanguage } from "../lib/manual-text/languages";
 import { layOut } from "../lib/page-layout";
 import { blocksText, type Block } from "../lib/page-layout/blocks";
 import type { Word } from "../lib/page-layout/geometry";
 
 interface Attempt {
-  words: Word[];
+  blocks: Block[];
   /** Letters in words that were read with confidence, and in all words. */
   sure: number;
   letters: number;
@@ -29,7 +30,10 @@ async function engineFor(language: Language): Promise<Worker> {
   if (engine?.language === language) return engine.worker;
   await engine?.worker.terminate();
   const data = dirname(createRequire(import.meta.url).resolve(`@tesseract.js-data/${MODELS[language]}`));
-  const worker = await createWorker(MODELS[language], OEM.LSTM_ONLY, { langPath: join(data, "4.0.0_best_int"), cacheMethod: "none" });
+  const worker = await createWorker(MODELS[language], OEM.LSTM_ONLY, {
+    langPath: join(data, "4.0.0_best_int"),
+    cacheMethod: "none",
+  });
   await worker.setParameters({ user_defined_dpi: "200", debug_file: "/dev/null" });
   engine = { language, worker };
   return worker;
@@ -40,33 +44,51 @@ function wordsOfLine({ words, bbox, rowAttributes }: Line): Word[] {
   const size = Math.max(rowAttributes.rowHeight, 1) * 1.2;
   const middle = (bbox.y0 + bbox.y1) / 2;
   return words
-    .filter(({ confidence, text }) => text !== "|" && (confidence > NOISE || /\p{L}{4}/u.test(text)))
-    .map(({ text, bbox: { x0, x1 } }) => ({ left: x0, top: middle - size / 2, right: x1, bottom: middle + size / 2, text, size, bold: false }));
+    .filter(({ text, confidence }) => text !== "|" && (confidence > NOISE || /\p{L}{4}/u.test(text)))
+    .map(({ text, bbox: { x0, x1 } }) => ({
+      left: x0,
+      top: middle - size / 2,
+      right: x1,
+      bottom: middle + size / 2,
+      text,
+      size,
+      bold: false,
+    }));
 }
 
 async function attempt(image: Uint8Array, language: Language, degrees: number, mode = PSM.AUTO): Promise<Attempt> {
   const worker = await engineFor(language);
   await worker.setParameters({ tessedit_pageseg_mode: mode });
-  const turned = degrees ? await sharp(image).rotate(degrees).png({ compressionLevel: 1 }).toBuffer() : Buffer.from(image);
+  const turned = degrees
+    ? await sharp(image).rotate(degrees).png({ compressionLevel: 1 }).toBuffer()
+    : Buffer.from(image);
   const { data } = await worker.recognize(turned, {}, { text: false, blocks: true });
   const lines = (data.blocks ?? []).flatMap(({ paragraphs }) => paragraphs.flatMap((paragraph) => paragraph.lines));
   const all = lines.flatMap(({ words }) => words).filter(({ text }) => text.length > 2);
   // Tesseract can read a line that runs down the page, but then its boxes are of no use for the layout.
   const sure = all.filter(({ confidence, bbox }) => confidence > SURE && bbox.x1 - bbox.x0 > bbox.y1 - bbox.y0);
   const letters = (words: typeof all): number => words.reduce((sum, { text }) => sum + text.length, 0);
-  return { words: lines.flatMap(wordsOfLine), sure: letters(sure), letters: letters(all), degrees };
+  const { width, height } = await sharp(turned).metadata();
+  const blocks = layOut(lines.flatMap(wordsOfLine), [], { left: 0, top: 0, right: width, bottom: height });
+  return { blocks, sure: letters(sure), letters: letters(all), degrees };
 }
 
 const better = (a: Attempt, b: Attempt): Attempt => (b.sure > a.sure ? b : a);
 const readsWell = ({ sure, letters }: Attempt): boolean => sure > 20 && sure > letters * 0.4;
 
 /** Reads a picture whichever way up it lies. `expected` is the language of the pages before it. */
-export async function recognise({ image, expected }: { image: Uint8Array; expected: TextLanguage }): Promise<{ blocks: Block[]; language: TextLanguage }> {
+export async function recognise({
+  image,
+  expected,
+}: {
+  image: Uint8Array;
+  expected: TextLanguage;
+}): Promise<{ blocks: Block[]; language: TextLanguage }> {
   const model = expected === "other" ? "en" : expected;
   let best = await attempt(image, model, 0);
   for (const degrees of [90, 270, 180]) if (!readsWell(best)) best = better(best, await attempt(image, model, degrees));
   if (best.sure < SPARSE) best = better(best, await attempt(image, model, best.degrees, PSM.SPARSE_TEXT));
-  const language = languageOf(blocksText(layOut(best.words, [])), expected, 3);
+  const language = languageOf(blocksText(best.blocks), expected, 3);
   if (language !== model && language !== "other") best = better(await attempt(image, language, best.degrees), best);
-  return { blocks: best.sure ? layOut(best.words, []) : [], language };
+  return { blocks: best.sure ? best.blocks : [], language };
 }

@@ -1,4 +1,5 @@
-import { languageOf, type TextLanguage } from "../lib/manual-text/languages";
+import { languageOf } from "../lib/manual-text/language-of";
+import type { TextLanguage } from "../lib/manual-text/languages";
 import { packIndex, type PackedIndex, type PageContent } from "../lib/manual-text/postings";
 import { layOut } from "../lib/page-layout";
 import { blocksText, type Block } from "../lib/page-layout/blocks";
@@ -31,9 +32,9 @@ export function readText({ bytes, from, to }: { bytes: Uint8Array; from: number;
     let language: TextLanguage = "en";
     return Array.from({ length: to - from + 1 }, (_, offset): StoredPage => {
       const read = withPage(pdf, from + offset, (page): { blocks: Block[]; drawing: Drawing } => {
-        const { words, quarters } = pageWords(pdf, page);
+        const { words, quarters, box } = pageWords(pdf, page);
         const drawing = pageDrawing(pdf, page, quarters);
-        return { blocks: layOut(words, drawing.rules), drawing };
+        return { blocks: layOut(words, drawing.rules, box), drawing };
       });
       const text = blocksText(read?.blocks ?? []);
       language = languageOf(text, language);

@@ -46,7 +46,10 @@ const PRINTED_FORMS: Form[] = [
     ([kind = "", number, fmi]) => `${kind.toLowerCase()}${unpadded(number)}${fmi ? ` fmi${unpadded(fmi)}` : ""}`,
   ],
   [whole(String.raw`0x([\da-f]{1,16})`), ([digits = ""]) => digits.replace(/^0+(?=.)/, "").toLowerCase()],
-  [whole(String.raw`(${COUNT})[\s-]?(?:(?:x|${TIMES}|short|long|quick|slow|red|green)\s)?${BLINK}`), ([n]) => blinks(n)],
+  [
+    whole(String.raw`(${COUNT})\)?[\s-]?(?:(?:x|${TIMES}|short|long|quick|slow|red|green)\s)?${BLINK}`),
+    ([n]) => blinks(n),
+  ],
   [whole(String.raw`${BLINK}\s(?:\p{L}{1,12}\s){0,2}?(${COUNT})[\s-]?(?:x|${TIMES})`), ([n]) => blinks(n)],
   [whole(String.raw`${BLINK}\s(?:\p{L}{1,12}\s)?(once|twice|\p{L}{3,6}mal)`), ([n]) => blinks(n)],
   [

@@ -18,7 +18,8 @@ export function rowCode(block: Block): { code: string; columns: number[] } | und
   for (const [index, cell] of cells.slice(0, 3).entries()) {
     const name = header[index] ?? "";
     if (!cell || cell.length > MAX_CODE_LENGTH) continue;
-    if (BLINK_COLUMN.test(name) && /^\d{1,2}$/.test(cell)) return { code: `${cell}x`, columns: [index] };
+    if (BLINK_COLUMN.test(name) && /^\d{1,2}(?:, ?\d{1,2})*$/.test(cell))
+      return { code: cell.replace(/\d+/g, "$&x"), columns: [index] };
     const looksLikeCode = /^(?:[A-Z]{2,4}|\S{0,6}\s?\d\S*)$/.test(cell);
     if (looksLikeCode && CODE_COLUMN.test(name)) return { code: cell, columns: [index] };
     if (index === 0 && findFaultCodes(cell)[0]?.typed === cell) return { code: cell, columns: [index] };

@@ -46,22 +46,7 @@ export const NEGATIONS: Record<TextLanguage, Set<string>> = {
   other: wordsIn("niet geen"),
 };
 
-const votes = new Map<string, TextLanguage[]>();
-for (const language of TEXT_LANGUAGES) {
-  for (const word of [...STOP_WORDS[language], ...NEGATIONS[language]])
-    if (word.length > 1) votes.set(word, [...(votes.get(word) ?? []), language]);
-}
-
 export const fold = (text: string): string =>
   /^[ -~]*$/.test(text)
     ? text.toLowerCase()
     : text.normalize("NFKD").toLowerCase().replace(/\p{M}/gu, "").replaceAll("ß", "ss").replaceAll("œ", "oe");
-
-/** The language of `text`. It stays `expected` unless another has `margin` more of its small words there. */
-export function languageOf(text: string, expected: TextLanguage, margin = 2): TextLanguage {
-  const tally = new Map<TextLanguage, number>([[expected, margin - 0.5]]);
-  for (const word of fold(text).split(/[^a-z]+/)) {
-    for (const language of votes.get(word) ?? []) tally.set(language, (tally.get(language) ?? 0) + 1);
-  }
-  return [...tally].reduce((best, entry) => (entry[1] > best[1] ? entry : best))[0];
-}

@@ -1,6 +1,7 @@
 import { blockText, type Block } from "../page-layout/blocks";
 import { codesOf } from "./block-codes";
-import { languageOf, type TextLanguage } from "./languages";
+import { languageOf } from "./language-of";
+import type { TextLanguage } from "./languages";
 import { traitsOf, type Trait } from "./page-traits";
 import { tokensOf } from "./terms";
 
@@ -26,7 +27,8 @@ const HEADING_WEIGHT = 3;
 export const codeTerm = (normal: string): string => `@${normal}`;
 
 /** Some manuals set their languages side by side, so a long block may differ from its page. */
-export const blockLanguage = (text: string, page: TextLanguage): TextLanguage => (text.length > 60 ? languageOf(text, page, 3) : page);
+export const blockLanguage = (text: string, page: TextLanguage): TextLanguage =>
+  text.length > 60 ? languageOf(text, page, 3) : page;
 
 function tallyPage({ blocks, language }: PageContent): { tally: Map<string, number>; length: number } {
   const tally = new Map<string, number>();
@@ -43,7 +45,8 @@ function tallyPage({ blocks, language }: PageContent): { tally: Map<string, numb
     addText(blockText(block), block.kind === "heading" ? HEADING_WEIGHT : 1);
     for (const code of codesOf(block)) add(codeTerm(code), 1);
   }
-  for (const header of new Set(blocks.map((block) => (block.kind === "row" ? block.header.join(" | ") : "")))) addText(header, 1);
+  for (const header of new Set(blocks.map((block) => (block.kind === "row" ? block.header.join(" | ") : ""))))
+    addText(header, 1);
   return { tally, length };
 }
 
@@ -56,7 +59,12 @@ export function packIndex(contents: PageContent[]): PackedIndex {
       if (list) list.push(place, Math.min(count, 0xffff));
       else lists.set(term, [place, Math.min(count, 0xffff)]);
     }
-    return { page: content.page, language: content.language, length, traits: traitsOf(content.blocks, content.language, tally) };
+    return {
+      page: content.page,
+      language: content.language,
+      length,
+      traits: traitsOf(content.blocks, content.language, tally),
+    };
   });
   const terms = [...lists.keys()].sort();
   const packed: number[] = [];

@@ -79,19 +79,18 @@ function columnOf(columns: Box[], cell: Box): number {
   return overlaps.indexOf(Math.max(...overlaps));
 }
 
-/** Lines cells up under the fullest row. A row that starts further right shares the cells to its left with the one above. */
+/** Lines cells up under the fullest row.  */
 export function openTable(rows: Row[]): Block[] {
   const columns = rows.reduce((fullest, row) => (row.length > fullest.length ? row : fullest));
-  let above: string[] = [];
+
   return tableBlocks(
-    rows.map((row, number) => {
-      const start = columnOf(columns, row[0]);
-      const cells = columns.map((_, index) => (index < start && number > 1 ? (above[index] ?? "") : ""));
+    rows.map((row) => {
+      const cells = columns.map(() => "");
       row.forEach((cell, index) => {
         const column = row.length === columns.length ? index : columnOf(columns, cell);
         cells[column] = `${cells[column]} ${textOf(cell)}`.trim();
       });
-      above = cells;
+
       return { cells, bold: row.every(({ bold }) => bold) };
     }),
   );

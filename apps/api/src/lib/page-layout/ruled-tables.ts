@@ -1,5 +1,16 @@
-import { tableBlocks, tidy, type Block } from "./blocks";
-import { grow, heightOf, joinText, middleX, middleY, overlapX, overlapY, widthOf, type Box, type Word } from "./geometry";
+import { tableBlocks, type Block } from "./blocks";
+import {
+  grow,
+  heightOf,
+  joinText,
+  middleX,
+  middleY,
+  overlapX,
+  overlapY,
+  widthOf,
+  type Box,
+  type Word,
+} from "./geometry";
 
 /** A level or upright line: where it lies, and how far it runs. */
 export interface Line {
@@ -8,7 +19,7 @@ export interface Line {
   to: number;
 }
 
-interface Grid extends Box {
+export interface Grid extends Box {
   levels: Line[];
   uprights: Line[];
 }
@@ -18,6 +29,7 @@ interface Cell extends Box {
 }
 
 const SLACK = 3;
+const NOWHERE: Box = { left: 0, right: 0, top: Infinity, bottom: Infinity };
 /** A cell with more words than this is a frame around prose, or a column with no lines between its rows. */
 const MAX_CELL_WORDS = 150;
 
@@ -42,14 +54,22 @@ export function linesOf(rules: Box[]): { levels: Line[]; uprights: Line[] } {
   };
 }
 
-const reaches = (line: Line, place: number, slack = 0): boolean => line.from - slack <= place && place <= line.to + slack;
+const reaches = (line: Line, place: number, slack = 0): boolean =>
+  line.from - slack <= place && place <= line.to + slack;
 
-function gridsOf(levels: Line[], uprights: Line[]): Grid[] {
+export function drawnGrids(levels: Line[], uprights: Line[]): Grid[] {
   let grids: Grid[] = [];
   for (const upright of uprights) {
     const crossed = levels.filter((level) => reaches(level, upright.at, SLACK) && reaches(upright, level.at, SLACK));
     if (!crossed.length) continue;
-    const grid = { left: upright.at, right: upright.at, top: upright.from, bottom: upright.to, levels: crossed, uprights: [upright] };
+    const grid = {
+      left: upright.at,
+      right: upright.at,
+      top: upright.from,
+      bottom: upright.to,
+      levels: crossed,
+      uprights: [upright],
+    };
     for (const { at, from, to } of crossed) grow(grid, { left: from, right: to, top: at, bottom: at });
     grids = grids.filter((other) => {
       if (!crossed.some((level) => other.levels.includes(level))) return true;
@@ -60,7 +80,9 @@ function gridsOf(levels: Line[], uprights: Line[]): Grid[] {
     });
     grids.push(grid);
   }
-  return grids.filter((grid) => grid.levels.length > 2).sort((a, b) => widthOf(a) * heightOf(a) - widthOf(b) * heightOf(b));
+  return grids
+    .filter((grid) => grid.levels.length > 2)
+    .sort((a, b) => widthOf(a) * heightOf(a) - widthOf(b) * heightOf(b));
 }
 
 function between(lines: Line[], place: number, along: number, low: number, high: number): [number, number] {
@@ -90,18 +112,20 @@ function cellsOf(grid: Grid, words: Word[]): Cell[] {
 /** The narrowest bands into which cells divide a table along one axis. */
 function bands(spans: [number, number][]): number[] {
   const starts = [...new Set(spans.map(([from]) => from))].sort((a, b) => a - b);
-  return starts.filter((start, index) => (starts[index + 1] ?? Infinity) - start > SLACK).map((start) => start + SLACK / 2);
+  return starts
+    .filter((start, index) => (starts[index + 1] ?? Infinity) - start > SLACK)
+    .map((start) => start + SLACK / 2);
 }
 
 function blocksOf(cells: Cell[]): Block[] {
   const columns = bands(cells.map(({ left, right }) => [left, right]));
-  const blocks: Block[] = [];
-  const rows = bands(cells.map(({ top, bottom }) => [top, bottom])).map((y) => cells.filter(({ top, bottom }) => top <= y && y < bottom));
-  // Lone cells above the header are the table's title.
-  while (rows[0]?.length === 1 && rows.length > 2) {
-    const text = tidy(joinText(rows.shift()?.[0]?.words ?? []));
-    blocks.push({ kind: text.length > 100 ? "paragraph" : "heading", text });
-  }
+
+  const rows = bands(cells.map(({ top, bottom }) => [top, bottom])).map((y) =>
+    cells.filter(({ top, bottom }) => top <= y && y < bottom),
+  );
+  // Of a header in two tiers, the lower one names the columns.
+  const [upper = [], lower = []] = rows;
+  if (lower.length > upper.length && upper.some((cell) => lower.includes(cell) && cell.words[0]?.bold)) rows.shift();
   const texts = rows.map((row) => {
     const owners = columns.map((x) => row.find(({ left, right }) => left <= x && x < right));
     return {
@@ -109,20 +133,26 @@ function blocksOf(cells: Cell[]): Block[] {
       bold: row.every(({ words }) => words[0]?.bold),
     };
   });
-  return [...blocks, ...tableBlocks(texts)];
+  return tableBlocks(texts);
 }
 
-/** Tables drawn as a grid, each under the first of its words, and all the words that they hold. */
-export function ruledTables(words: Word[], levels: Line[], uprights: Line[]): { tables: Map<Word, Block[]>; taken: Set<Word> } {
-  const tables = new Map<Word, Block[]>();
-  const taken = new Set<Word>();
-  for (const grid of gridsOf(levels, uprights)) {
-    const cells = cellsOf(grid, words.filter((word) => !taken.has(word)));
-    const inRows = cells.filter((cell) => cells.some((other) => overlapY(cell, other) > SLACK && overlapX(cell, other) <= 0));
+/** Six numbers, one under the other: the rows have no lines between them. */
+const isWholeColumn = ({ words }: Cell): boolean =>
+  words.length > 5 &&
+  words.every((word, index) => /\d/.test(word.text) && overlapY(word, words[index + 1] ?? NOWHERE) < word.size / 2);
+
+/** Adds the grids that hold tables to `tables`, each under the first of its words, and gives back the words left over. */
+export function takeTables(words: Word[], grids: Grid[], tables: Map<Word, Block[]>): Word[] {
+  return grids.reduce((left, grid) => {
+    const cells = cellsOf(grid, left);
     const first = cells[0]?.words[0];
-    if (!first || inRows.length < 4 || cells.some((cell) => cell.words.length > MAX_CELL_WORDS)) continue;
+    if (!first || cells.some((cell) => cell.words.length > MAX_CELL_WORDS || isWholeColumn(cell))) return left;
+    const inRows = cells.filter((cell) =>
+      cells.some((other) => overlapY(cell, other) > SLACK && overlapX(cell, other) <= 0),
+    );
+    if (inRows.length < 4) return left;
     tables.set(first, blocksOf(cells));
-    for (const cell of cells) for (const word of cell.words) taken.add(word);
-  }
-  return { tables, taken };
+    const taken = new Set(cells.flatMap((cell) => cell.words));
+    return left.filter((word) => !taken.has(word));
+  }, words);
 }

@@ -6,11 +6,11 @@ export interface TextBox extends Word {
   lines: Word[];
 }
 
-const MARKER = /^(?:[^\p{L}\p{N}\s]|\(?\d{1,2}[.)]|\(?[a-z]\))$/u;
+const MARKER = /^(?:[^\p{L}\p{N}\s]|\(?\d{1,2}[.)]|\(?[a-z]\)|\d{1,2}(?:\.\d{1,2}){2,3})$/u;
 const LIST_ITEM = /^(?:[•·▪■●◆*\p{Co}-]|\d{1,2}[.)]\s)/u;
 
 /** Joins words into stretches of one line that no wide gap interrupts. */
-function stretchesOf(words: Word[]): Word[] {
+export function stretchesOf(words: Word[]): Word[] {
   const stretches: Word[] = [];
   for (const word of words) {
     const last = stretches.at(-1);
@@ -27,14 +27,17 @@ function stretchesOf(words: Word[]): Word[] {
 }
 
 export const ruledBetween = (levels: Line[], above: Word, below: Word): boolean =>
-  levels.some(({ at, from, to }) => at > above.bottom - above.size / 2 && at < middleY(below) && from < middleX(below) && to > below.right);
+  levels.some(
+    ({ at, from, to }) =>
+      at > above.bottom - above.size / 2 && at < middleY(below) && from < middleX(below) && to > below.right,
+  );
 
 /** Whether `line` carries on from the text above it. */
 export function carriesOn(above: Word, line: Word, levels: Line[]): boolean {
   const gap = (line.top - above.bottom) / line.size;
   return (
     gap > -0.6 &&
-    gap < 0.5 &&
+    gap < (/^\p{Ll}/u.test(line.text) ? 0.9 : 0.5) &&
     overlapX(above, line) > 0 &&
     Math.abs(above.size - line.size) < line.size * 0.2 &&
     (above.bold === line.bold || /^\p{Ll}/u.test(line.text)) &&

@@ -1,6 +1,6 @@
-import type { Box } from "../page-layout/geometry";
+import { heightOf, widthOf, type Box } from "../page-layout/geometry";
 import { upright } from "./page-words";
-import { scratchFloats, type OpenPdf } from "./pdfium";
+import { heap, scratchFloats, type OpenPdf } from "./pdfium";
 
 type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
 type Point = [x: number, y: number];
@@ -36,26 +36,36 @@ export function pageDrawing(pdf: OpenPdf, page: number, quarters: number): Drawi
     return [a * A + b * C, a * B + b * D, c * A + d * C, c * B + d * D, ...moved(outer, e, f)];
   }
 
-  function addRule([x1, y1]: Point, [x2, y2]: Point): void {
-    const [across, down] = [Math.abs(x2 - x1), Math.abs(y2 - y1)];
-    if (Math.min(across, down) > THIN || Math.max(across, down) < SHORTEST_RULE) return;
-    drawing.rules.push(upright(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2), quarters));
+  function addRule(points: Point[]): void {
+    const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
+    const rule = upright(Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys), quarters);
+    const sides = [widthOf(rule), heightOf(rule)];
+    if (Math.min(...sides) <= THIN && Math.max(...sides) >= SHORTEST_RULE) drawing.rules.push(rule);
   }
 
+  /** A stroked path gives its sides; a filled one is a rule only if it is thin, and otherwise shading. */
   function trace(path: number, outer: Matrix): void {
     const count = lib.FPDFPath_CountSegments(path);
     if (count > MAX_SEGMENTS) return;
-    const matrix = matrixOf(path, outer);
-    let from: Point = [0, 0];
+    const shapes: number[][] = [];
     for (let index = 0; index < count; index++) {
       const segment = lib.FPDFPath_GetPathSegment(path, index);
       const type = lib.FPDFPathSegment_GetType(segment);
       if (type === SEGMENT.curve) return;
-      lib.FPDFPathSegment_GetPoint(segment, scratch, scratch + 4);
-      const [x = 0, y = 0] = scratchFloats(pdf, 2);
-      const to = moved(matrix, x, y);
-      if (type === SEGMENT.line) addRule(from, to);
-      from = to;
+      if (type !== SEGMENT.line) shapes.push([]);
+      shapes.at(-1)?.push(segment);
+    }
+    const matrix = matrixOf(path, outer);
+    lib.FPDFPath_GetDrawMode(path, scratch, scratch + 4);
+    const stroked = heap(lib).HEAPU8[scratch + 4];
+    for (const segments of shapes) {
+      const points = segments.map((segment) => {
+        lib.FPDFPathSegment_GetPoint(segment, scratch, scratch + 4);
+        const [x = 0, y = 0] = scratchFloats(pdf, 2);
+        return moved(matrix, x, y);
+      });
+      if (stroked) for (let end = 2; end <= points.length; end++) addRule(points.slice(end - 2, end));
+      else addRule(points);
     }
   }
 

@@ -1,4 +1,4 @@
-import { SOFT_HYPHEN, type Box, type Word } from "../page-layout/geometry";
+import { onOneLine, SOFT_HYPHEN, type Box, type Word } from "../page-layout/geometry";
 import { heap, scratchFloats, type OpenPdf } from "./pdfium";
 
 /** How PDFium reports a hyphen at the end of a line. */
@@ -23,8 +23,10 @@ function isBold(pdf: OpenPdf, text: number, index: number): boolean {
 }
 
 /** A page's words in the order they are drawn, and the quarter turn that most of them share. */
-export function pageWords(pdf: OpenPdf, page: number): { words: Word[]; quarters: number } {
+export function pageWords(pdf: OpenPdf, page: number): { words: Word[]; quarters: number; box: Box } {
   const { lib, scratch } = pdf;
+  lib.FPDF_GetPageBoundingBox(page, scratch);
+  const [pageLeft = 0, pageTop = 0, pageRight = 0, pageBottom = 0] = scratchFloats(pdf, 4);
   const text = lib.FPDFText_LoadPage(page);
   const count = Math.min(lib.FPDFText_CountChars(text), MAX_PAGE_CHARACTERS);
   const words: Word[] = [];
@@ -40,8 +42,21 @@ export function pageWords(pdf: OpenPdf, page: number): { words: Word[]; quarters
     lib.FPDFText_GetLooseCharBox(text, first, scratch);
     lib.FPDFText_GetLooseCharBox(text, last, scratch + 16);
     const [l1 = 0, t1 = 0, r1 = 0, b1 = 0, l2 = 0, t2 = 0, r2 = 0, b2 = 0] = scratchFloats(pdf, 8);
+    // A page cut from a spread still holds the text of the page that faced it.
+    if (r2 < pageLeft || l1 > pageRight || t1 < pageBottom || b1 > pageTop) return;
     const box = upright(Math.min(l1, l2), Math.min(b1, b2), Math.max(r1, r2), Math.max(t1, t2), style.quarters);
     const { left, top, right, bottom } = box;
+    const before = words.at(-1);
+    // Some fonts follow a ligature with a space that takes no room.
+    if (
+      before &&
+      Math.abs(left - before.right) < before.size / 12 &&
+      /(?:f[fil]|[\ufb00-\ufb04])$/.test(before.text) &&
+      onOneLine(before, box)
+    ) {
+      Object.assign(before, { right, text: before.text + letters });
+      return;
+    }
     words.push({ left, top, right, bottom, text: letters, size: bottom - top, bold: style.bold });
     turned[style.quarters] = (turned[style.quarters] ?? 0) + 1;
   }
@@ -60,5 +75,6 @@ export function pageWords(pdf: OpenPdf, page: number): { words: Word[]; quarters
     }
   }
   lib.FPDFText_ClosePage(text);
-  return { words, quarters: turned.indexOf(Math.max(...turned)) };
+  const quarters = turned.indexOf(Math.max(...turned));
+  return { words, quarters, box: upright(pageLeft, pageBottom, pageRight, pageTop, quarters) };
 }

@@ -28,7 +28,8 @@ function marksIn(text: string, { language }: PageContent, clues: Clue[]): Marks 
 /** The best block and as many whole blocks after it as fit, under their heading. */
 export function excerptOf(content: PageContent, best: number, clues: Clue[]): Pick<SearchHit, "text" | "marks"> {
   const { blocks } = content;
-  const heading = blocks[best]?.kind === "heading" ? undefined : blocks.slice(0, best).findLast(({ kind }) => kind === "heading");
+  const heading =
+    blocks[best]?.kind === "heading" ? undefined : blocks.slice(0, best).findLast(({ kind }) => kind === "heading");
   const chosen = [...(heading ? [heading] : []), ...blocks.slice(best, best + 1)];
   let text = blocksText(chosen);
   for (const block of blocks.slice(best + 1)) {

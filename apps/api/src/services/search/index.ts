@@ -17,7 +17,8 @@ export { renderPage } from "./workers";
 
 /** `terms` gives stems and `#concepts` to compare texts by; `tokensOf` gives the same word by word, with places. */
 export { terms, tokensOf, type Token } from "../../lib/manual-text/terms";
-export { languageOf, type TextLanguage } from "../../lib/manual-text/languages";
+export { languageOf } from "../../lib/manual-text/language-of";
+export type { TextLanguage } from "../../lib/manual-text/languages";
 /** `codesOf` gives the normal forms of a block's fault codes; `rowCode`, the code that a table row is about. */
 export { codesOf, rowCode } from "../../lib/manual-text/block-codes";
 export type { PageContent } from "../../lib/manual-text/postings";

@@ -5,10 +5,12 @@ export interface Interval {
   intervalMonths: number | null;
 }
 
-const HOURS = /(?<![\d.,])(\d{1,2}[.,]?\d{3}|\d{2,3}) ?(?:(?:operating|running|engine) )?(?:h|hrs?|hours?|horas?|ore|heures?|(?:betriebs)?stunden|std)\b/;
+const HOURS =
+  /(?<![\d.,])(\d{1,2}[.,]?\d{3}|\d{2,3}) ?(?:(?:operating|running|engine) )?(?:h|hrs?|hours?|horas?|ore|heures?|(?:betriebs)?stunden|std)\b/;
 const MONTHS = /\b(\d{1,2}|\p{L}+) (?:months?|meses|mesi|mois|monaten?)\b/u;
 const YEARS = /\b(\d{1,2}|\p{L}+) (?:years?|anos|anni|ans|jahren?)\b/u;
-const MONTHLY = /\b(?:monthly|(?:every|each|once a) month|mensual(?:mente)?|cada mes|mensil(?:e|mente)|ogni mese|mensuel\w*|tous les mois|chaque mois|monatlich|mensal(?:mente)?)\b/;
+const MONTHLY =
+  /\b(?:monthly|(?:every|each|once a) month|mensual(?:mente)?|cada mes|mensil(?:e|mente)|ogni mese|mensuel\w*|tous les mois|chaque mois|monatlich|mensal(?:mente)?)\b/;
 const YEARLY =
   /\b(?:annual(?:ly|e|mente)?|yearly|(?:every|each|once a|once per) (?:year|season)|anual(?:mente)?|cada ano|vez (?:al|por) ano|ogni anno|annuel\w*|tous les ans|chaque annee|fois par an|jahrlich|einmal im jahr)\b/;
 
@@ -16,16 +18,26 @@ const YEARLY =
 export const RECURS = /\b(?:every|each|intervals?|cada|ogni|tous les|toutes les|chaque|alle)\b/;
 export const ONCE_ONLY = /\b(?:first|initial|primer[ao]s?|prim[aeio]|premier\w*|ersten?|primeir[ao]s?)\b/;
 
-const SMALL_NUMBERS = ["one un uno um ein", "two dos due deux zwei dois", "three tres tre trois drei", "four cuatro quattro quatre vier quatro", "five cinco cinque cinq funf", "six seis sei sechs"];
+const SMALL_NUMBERS = [
+  "one un uno um ein",
+  "two dos due deux zwei dois",
+  "three tres tre trois drei",
+  "four cuatro quattro quatre vier quatro",
+  "five cinco cinque cinq funf",
+  "six seis sei sechs",
+];
 
-const countOf = (word = ""): number => Number(word) || SMALL_NUMBERS.findIndex((words) => words.split(" ").includes(word)) + 1;
+const countOf = (word = ""): number =>
+  Number(word) || SMALL_NUMBERS.findIndex((words) => words.split(" ").includes(word)) + 1;
 
 /** The hours and months that a text names, if any. */
 export function intervalIn(text: string): Interval | undefined {
   const folded = fold(text);
   const hours = Number(HOURS.exec(folded)?.[1]?.replace(/\D/g, ""));
   const months =
-    countOf(MONTHS.exec(folded)?.[1]) || 12 * countOf(YEARS.exec(folded)?.[1]) || (YEARLY.test(folded) ? 12 : Number(MONTHLY.test(folded)));
+    countOf(MONTHS.exec(folded)?.[1]) ||
+    12 * countOf(YEARS.exec(folded)?.[1]) ||
+    (YEARLY.test(folded) ? 12 : Number(MONTHLY.test(folded)));
   return hours || months ? { intervalHours: hours || null, intervalMonths: months || null } : undefined;
 }
 

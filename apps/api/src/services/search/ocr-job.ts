@@ -20,12 +20,20 @@ const nextDocument = (workspaceId: string): Promise<Rows.Document | null> =>
     orderBy: [{ pageCount: "asc" }, { id: "asc" }],
   });
 
-async function recognisePage(document: Rows.Document, bytes: Uint8Array, page: number, expected: TextLanguage, stopping: AbortSignal) {
+async function recognisePage(
+  document: Rows.Document,
+  bytes: Uint8Array,
+  page: number,
+  expected: TextLanguage,
+  stopping: AbortSignal,
+) {
   try {
     const picture =
       document.mimeType === "application/pdf"
         ? await drawnPage(bytes, page)
-        : sharp(Buffer.from(bytes)).resize(PICTURE_SIDE, PICTURE_SIDE, { fit: "inside" }).flatten({ background: "white" });
+        : sharp(Buffer.from(bytes))
+            .resize(PICTURE_SIDE, PICTURE_SIDE, { fit: "inside" })
+            .flatten({ background: "white" });
     const image = await picture.toColourspace("b-w").png({ compressionLevel: 1 }).toBuffer();
     const signal = AbortSignal.any([stopping, AbortSignal.timeout(PAGE_LIMIT_MS)]);
     const { blocks, language } = await ocrWorkers.run("recognise", { image, expected }, signal);
@@ -85,6 +93,9 @@ export const ocrJob: JobKind<{ workspaceId: string }> = {
 };
 
 export async function queueOcr(vesselId: string): Promise<void> {
-  const { workspaceId } = await db().vessel.findUniqueOrThrow({ where: { id: vesselId }, select: { workspaceId: true } });
+  const { workspaceId } = await db().vessel.findUniqueOrThrow({
+    where: { id: vesselId },
+    select: { workspaceId: true },
+  });
   await takeTurn(workspaceId);
 }

@@ -10,10 +10,17 @@ export function whilePending({ id, vesselId }: Rows.Document, write: () => Promi
   });
 }
 
-export function markUnreadable(document: Rows.Document, unreadableReason: Rows.Document["unreadableReason"], pageCount?: number): Promise<void> {
+export function markUnreadable(
+  document: Rows.Document,
+  unreadableReason: Rows.Document["unreadableReason"],
+  pageCount?: number,
+): Promise<void> {
   return whilePending(document, async () => {
     await removeReading(document.id);
-    await db().document.update({ where: { id: document.id }, data: { indexStatus: "unreadable", unreadableReason, pageCount } });
+    await db().document.update({
+      where: { id: document.id },
+      data: { indexStatus: "unreadable", unreadableReason, pageCount },
+    });
   });
 }
 

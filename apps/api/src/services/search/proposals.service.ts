@@ -30,13 +30,18 @@ export async function listProposals(caller: Caller, { id }: RouteInput<"listProp
     const language = bestLanguage(postings.pages, [caller.language, "en"]);
     const places = new Set(SIGNS.flatMap((sign) => [...postings.of(sign)].filter((_, index) => index % 2 === 0)));
     const pages = postings.pages
-      .filter((facts, place) => places.has(place) && (!language || facts.language === language) && !facts.traits.includes("contents"))
+      .filter(
+        (facts, place) =>
+          places.has(place) && (!language || facts.language === language) && !facts.traits.includes("contents"),
+      )
       .map(({ page }) => page);
     while (pages.length) {
       for (const content of await readPages(documentId, pages.splice(0, PAGES_AT_ONCE))) {
         const source = { documentId, page: content.page };
-        for (const code of faultCodesOn(content)) if (isNewCode(normalizeFaultCode(code.code))) proposals.faultCodes.push({ ...code, ...source });
-        for (const task of tasksOn(content)) if (isNewTask(fold(task.title))) proposals.tasks.push({ ...task, ...source });
+        for (const code of faultCodesOn(content))
+          if (isNewCode(normalizeFaultCode(code.code))) proposals.faultCodes.push({ ...code, ...source });
+        for (const task of tasksOn(content))
+          if (isNewTask(fold(task.title))) proposals.tasks.push({ ...task, ...source });
       }
     }
   }

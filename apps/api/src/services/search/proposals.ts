@@ -12,7 +12,8 @@ const FAULT_CONCEPTS = ["#fault", "#troubleshooting", "#alarm"];
 const WORK_CONCEPTS = ["#replace", "#check", "#clean", "#lubricate", "#tighten", "#adjust", "#drain", "#flush"];
 
 const hasWords = (text: string): boolean => /\p{L}{3}/u.test(text);
-const unbulleted = (text: string): string => text.replace(/^(?:[^\p{L}\p{N}]+|\d{1,2}[.)]\s)/u, "").replace(/[\s.:*]+$/, "");
+const unbulleted = (text: string): string =>
+  text.replace(/^(?:[^\p{L}\p{N}]+|\d{1,2}[.)]\s)/u, "").replace(/[\s.:*]+$/, "");
 
 function codeOf(block: Block, next: Block | undefined): { code: string; meaning: string } | undefined {
   if (block.kind === "row") {
@@ -37,21 +38,28 @@ export function faultCodesOn({ blocks, language }: PageContent): { code: string;
     if (!found) return [];
     const context = `${heading} ${block.kind === "row" ? block.header.join(" ") : ""} ${found.code}`;
     const speaksForItself = /^(?:0x|spn|mid|[pbcu]\d[\da-f]{3}$)/i.test(found.code);
-    return speaksForItself || onFaultPage(context) ? [{ ...found, meaning: found.meaning.slice(0, MAX_MEANING_LENGTH) }] : [];
+    return speaksForItself || onFaultPage(context)
+      ? [{ ...found, meaning: found.meaning.slice(0, MAX_MEANING_LENGTH) }]
+      : [];
   });
 }
 
 type Task = Interval & { title: string };
 
-const repeating = (text: string): Interval | undefined => (ONCE_ONLY.test(fold(text)) && !recursIn(text) ? undefined : intervalIn(text));
+const repeating = (text: string): Interval | undefined =>
+  ONCE_ONLY.test(fold(text)) && !recursIn(text) ? undefined : intervalIn(text);
 
 /** A row that names its interval, or that has a tick under a column which does. */
 function taskOfRow({ cells, header }: Extract<Block, { kind: "row" }>): Task | undefined {
   const ticked = cells.findIndex((cell, index) => cell && cell.length < 12 && repeating(header[index] ?? ""));
-  const named = cells.findIndex((cell) => cell.length < 60 && repeating(cell) && (recursIn(cell) || recursIn(header.join(" "))));
+  const named = cells.findIndex(
+    (cell) => cell.length < 60 && repeating(cell) && (recursIn(cell) || recursIn(header.join(" "))),
+  );
   const column = ticked > 0 ? ticked : named;
   const interval = repeating((ticked > 0 ? header : cells)[column] ?? "");
-  const title = cells.filter((cell, index) => index !== column && hasWords(cell) && !intervalIn(header[index] ?? "") && !intervalIn(cell));
+  const title = cells.filter(
+    (cell, index) => index !== column && hasWords(cell) && !intervalIn(header[index] ?? "") && !intervalIn(cell),
+  );
   return interval && title.length ? { ...interval, title: title.slice(0, 2).map(unbulleted).join(": ") } : undefined;
 }
 
@@ -67,7 +75,8 @@ export function tasksOn({ blocks, language }: PageContent): Task[] {
       listed = intervalIn(text);
       return [];
     }
-    if (listed && startsWithWork(text) && !intervalIn(text) && text.length < 80) return [{ ...listed, title: unbulleted(text) }];
+    if (listed && startsWithWork(text) && !intervalIn(text) && text.length < 80)
+      return [{ ...listed, title: unbulleted(text) }];
     if (block.kind === "heading" || text.length > 80) listed = undefined;
     return text.split(/(?<=[.!])\s(?=\p{Lu})/u).flatMap((sentence) => {
       const interval = recursIn(sentence) && isWork(sentence) && intervalIn(sentence);

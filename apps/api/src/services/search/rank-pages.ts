@@ -33,7 +33,12 @@ function priorOf({ traits, language }: PageFacts, question: Question, preferred:
 }
 
 /** BM25 over whole pages, best first. Each clue counts once, by the best of its terms on the page. */
-export function rankPages(question: Question, manuals: Manual[], reader: Language, fit: (manual: Manual) => number): RankedPage[] {
+export function rankPages(
+  question: Question,
+  manuals: Manual[],
+  reader: Language,
+  fit: (manual: Manual) => number,
+): RankedPage[] {
   const allPages = manuals.flatMap(({ postings }) => postings.pages);
   const meanLength = allPages.reduce((sum, { length }) => sum + length, 0) / allPages.length;
   const ranked = manuals.flatMap((manual) => {

@@ -16,21 +16,30 @@ export async function startReading(document: Rows.Document): Promise<Rows.Docume
     await removeReading(document.id);
     return db().document.update({ where, data: { indexStatus: "skipped", unreadableReason: null, pagesRead: 0 } });
   }
-  if (document.indexStatus === "skipped") document = await db().document.update({ where, data: { indexStatus: "pending" } });
-  const begun = document.indexStatus !== "pending" || (await db().documentIndex.count({ where: { documentId: document.id } }));
+  if (document.indexStatus === "skipped")
+    document = await db().document.update({ where, data: { indexStatus: "pending" } });
+  const begun =
+    document.indexStatus !== "pending" || (await db().documentIndex.count({ where: { documentId: document.id } }));
   if (!begun) await enqueue(readTextJob, { documentId: document.id }, { subject: document.id });
   return document;
 }
 
 export async function copyReading(from: Rows.Document, to: Rows.Document): Promise<Rows.Document> {
   const { indexStatus, unreadableReason, pageCount, pagesRead } = from;
-  const copy = await db().document.update({ where: { id: to.id }, data: { indexStatus, unreadableReason, pageCount, pagesRead } });
+  const copy = await db().document.update({
+    where: { id: to.id },
+    data: { indexStatus, unreadableReason, pageCount, pagesRead },
+  });
   if ((await duplicateReading(from.id, to.id)) && indexStatus === "pending") await queueOcr(to.vesselId);
   return startReading(copy);
 }
 
 export async function contentsOf(keys: PageKey[]): Promise<(PageContent & PageKey)[]> {
-  return (await storedPages(keys)).map((row) => ({ ...row, language: row.language as TextLanguage, blocks: JSON.parse(row.blocks) }));
+  return (await storedPages(keys)).map((row) => ({
+    ...row,
+    language: row.language as TextLanguage,
+    blocks: JSON.parse(row.blocks),
+  }));
 }
 
 export const readPages = (documentId: string, pages: number[]): Promise<PageContent[]> =>

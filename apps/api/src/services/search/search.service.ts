@@ -1,9 +1,11 @@
 import type { Language, RouteInput, SearchHit } from "@ledger/shared";
 import { requireVessel, type Caller } from "../../access";
+import { db } from "../../lib/database";
 import type { TextLanguage } from "../../lib/manual-text/languages";
 import type { Trait } from "../../lib/manual-text/page-traits";
 import { requireEquipmentAboard } from "../ledger/equipment.service";
 import { excerptOf } from "./excerpt";
+import { manualFit, type Item } from "./named-items";
 import { passagesOf } from "./passages";
 import { understand } from "./question";
 import { rankPages } from "./rank-pages";
@@ -39,19 +41,36 @@ const DEFAULT_LIMIT = 8;
 const RUNNERS_UP = 12;
 const PASSAGE_WEIGHT = 1.5;
 
-export async function searchManuals({ q, faultCode, language, limit = DEFAULT_LIMIT, ...scope }: ManualQuery): Promise<ManualHit[]> {
+const itemsAboard = (vesselId: string): Promise<Item[]> =>
+  db().equipment.findMany({
+    where: { vesselId, deletedAt: null },
+    select: { id: true, category: true, name: true, maker: true, model: true },
+  });
+
+export async function searchManuals({
+  q,
+  faultCode,
+  language,
+  limit = DEFAULT_LIMIT,
+  ...scope
+}: ManualQuery): Promise<ManualHit[]> {
   const manuals = await manualsIn(scope);
   const question = understand(q, faultCode ?? "", language, manuals);
   const { clues } = question;
-  const candidates = rankPages(question, manuals, language, () => 1).slice(0, limit + RUNNERS_UP);
+  const items = manuals.length > 1 && !scope.equipmentId ? await itemsAboard(scope.vesselId) : [];
+  const candidates = rankPages(question, manuals, language, manualFit(question, items)).slice(0, limit + RUNNERS_UP);
   if (!candidates.length) return [];
-  const contents = await contentsOf(candidates.map(({ manual, facts }) => ({ documentId: manual.documentId, page: facts.page })));
+  const contents = await contentsOf(
+    candidates.map(({ manual, facts }) => ({ documentId: manual.documentId, page: facts.page })),
+  );
 
   const scored = candidates.flatMap(({ manual, facts, bm25, prior }) => {
     const content = contents.find(({ documentId, page }) => documentId === manual.documentId && page === facts.page);
     const passages = content ? passagesOf(content, clues) : [];
     const [best] = passages;
-    return content && best ? [{ manual, facts, content, passages, best, score: (bm25 + PASSAGE_WEIGHT * best.score) * prior }] : [];
+    return content && best
+      ? [{ manual, facts, content, passages, best, score: (bm25 + PASSAGE_WEIGHT * best.score) * prior }]
+      : [];
   });
 
   const fullWorth = clues.reduce((sum, { worth }) => sum + worth, 0);

@@ -14,11 +14,15 @@ const PAGES_AT_ONCE = 48;
 
 const PICTURE: StoredPage = { page: 1, language: "en", blocks: "[]", awaitsOcr: true };
 
-const pendingDocument = (id: string): Promise<Rows.Document | null> => db().document.findUnique({ where: { id, indexStatus: "pending" } });
+const pendingDocument = (id: string): Promise<Rows.Document | null> =>
+  db().document.findUnique({ where: { id, indexStatus: "pending" } });
 
 const store = (document: Rows.Document, pages: StoredPage[]): Promise<void> =>
   whilePending(document, () =>
-    db().documentPage.createMany({ data: pages.map((page) => ({ documentId: document.id, ...page })), skipDuplicates: true }),
+    db().documentPage.createMany({
+      data: pages.map((page) => ({ documentId: document.id, ...page })),
+      skipDuplicates: true,
+    }),
   );
 
 async function readTextLayer(document: Rows.Document, signal: AbortSignal): Promise<void> {
@@ -68,7 +72,9 @@ export const readTextJob: JobKind<{ documentId: string }> = {
     try {
       await readTextLayer(document, AbortSignal.any([stopping, tooLong]));
     } catch (error) {
-      const reason = tooLong.aborted ? "too_long" : PDF_REFUSALS.find((refusal) => refusal === (error as Error).message);
+      const reason = tooLong.aborted
+        ? "too_long"
+        : PDF_REFUSALS.find((refusal) => refusal === (error as Error).message);
       if (!reason) throw error;
       await markUnreadable(document, reason);
     }
