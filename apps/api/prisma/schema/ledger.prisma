@@ -26,6 +26,8 @@ model Equipment {
   installDate     String?
   runHours        Float?
   runHoursAt      DateTime?         @db.Timestamptz(3)
+  /// The part of `log` that devices need.
+  readings Json @default("[]")
   fluidCapacities Json              @default("[]")
   notes           String            @default("")
   fieldTimes      Json              @default("{}")
@@ -35,8 +37,23 @@ model Equipment {
   vessel     Vessel            @relation(fields: [vesselId], references: [id], onDelete: Cascade)
   faultCodes FaultCode[]
   tasks      MaintenanceTask[]
+  log        HourReading[]
 
   @@index([vesselId, id])
+  @@index([vesselId, category, id])
+}
+
+model HourReading {
+  id            String    @id @default(uuid(7)) @db.Uuid
+  equipmentId   String    @db.Uuid
+  hours         Float
+  readAt        DateTime  @db.Timestamptz(3)
+  meterReplaced Boolean   @default(false)
+  withdrawnAt   DateTime? @db.Timestamptz(3)
+
+  equipment Equipment @relation(fields: [equipmentId], references: [id], onDelete: Cascade)
+
+  @@index([equipmentId, readAt])
 }
 
 model FaultCode {
@@ -67,6 +84,9 @@ model MaintenanceTask {
   procedure      String    @default("")
   lastDoneDate   String?
   lastDoneHours  Float?
+  lastDoneHoursAt DateTime? @db.Timestamptz(3)
+  /// The first day on which the task is due or soon; empty if it is so whatever the day. Spares reading the others.
+  watchFrom String @default("")
   fieldTimes     Json      @default("{}")
   createdAt      DateTime  @default(now()) @db.Timestamptz(3)
   deletedAt      DateTime? @db.Timestamptz(3)
@@ -74,6 +94,7 @@ model MaintenanceTask {
   equipment Equipment @relation(fields: [equipmentId], references: [id], onDelete: Cascade)
 
   @@index([vesselId, id])
+  @@index([vesselId, watchFrom])
   @@index([equipmentId])
 }
 
@@ -81,6 +102,7 @@ model ServiceRecord {
   id          String    @id @default(uuid(7)) @db.Uuid
   vesselId    String    @db.Uuid
   equipmentId String?   @db.Uuid
+  equipmentName String @default("")
   date        String
   vendor      String    @default("")
   description String
@@ -88,6 +110,7 @@ model ServiceRecord {
   currency    String?
   documentIds String[]  @default([]) @db.Uuid
   notes       String[]  @default([])
+  noteStamps Json @default("[]")
   fieldTimes  Json      @default("{}")
   createdBy   String?   @db.Uuid
   createdAt   DateTime  @default(now()) @db.Timestamptz(3)
@@ -96,6 +119,7 @@ model ServiceRecord {
   vessel Vessel @relation(fields: [vesselId], references: [id], onDelete: Cascade)
 
   @@index([vesselId, date, id])
+  @@index([equipmentId, date, id])
 }
 
 enum QrScope {

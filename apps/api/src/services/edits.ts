@@ -8,3 +8,7 @@ export function winningFields<Fields extends object>(
 ): Partial<Fields> & { fieldTimes: FieldTimes } {
   return mergeFields(row.fieldTimes as FieldTimes, fields, editTime(editedAt, new Date()));
 }
+
+/** When an edit was made, in UTC. */
+export const editInstant = (editedAt: string | undefined): string =>
+  new Date(editTime(editedAt, new Date())).toISOString();

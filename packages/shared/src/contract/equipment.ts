@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { EQUIPMENT_CATEGORIES, equipmentFields, equipmentSchema, savedEquipmentSchema } from "../schemas/equipment";
-import { byId, creation, edit, id, nothing, paging, text } from "../schemas/primitives";
+import { EQUIPMENT_CATEGORIES, equipmentFields, equipmentSchema, readingFields, savedEquipmentSchema } from "../schemas/equipment";
+import { byId, creation, edit, id, instant, nothing, paging, text } from "../schemas/primitives";
 import { defineRoutes } from "./route";
 
 export const equipmentRoutes = defineRoutes({
@@ -42,6 +42,14 @@ export const equipmentRoutes = defineRoutes({
     access: "editLedger",
     input: equipmentFields.partial().extend(edit),
     output: savedEquipmentSchema,
+  },
+  logRunHours: {
+    summary: "Log a reading of the hour meter",
+    method: "POST",
+    path: "/equipment/:id/run-hours",
+    access: "logService",
+    input: readingFields.extend({ ...edit, readAt: instant.nullish(), readingId: id.optional() }),
+    output: equipmentSchema,
   },
   deleteEquipment: {
     summary: "Delete an item with its tasks and fault codes; its history stays",

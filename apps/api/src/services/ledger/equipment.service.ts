@@ -3,29 +3,22 @@ import {
   translator,
   type Capability,
   type Equipment,
-  type FluidCapacity,
   type Page,
   type RouteInput,
   type SavedEquipment,
 } from "@ledger/shared";
 import { requireAll, requireRow, requireVessel, type Caller } from "../../access";
+import { invalid } from "../../lib/api-error";
 import { db, type Rows } from "../../lib/database";
-import { winningFields } from "../edits";
+import { editInstant, winningFields } from "../edits";
 import { pageById } from "../paging";
+import { logReading } from "./hour-log";
+import { presentEquipment } from "./present";
 
 const SEARCHED_FIELDS = ["name", "maker", "model", "serial"];
 
 /** Prisma hands these to ILIKE, where `%` and `_` would be wildcards. */
 const literally = (text: string): string => text.replace(/[\\%_]/g, "\\$&");
-
-export function presentEquipment({ fieldTimes, deletedAt, ...row }: Rows.Equipment): Equipment {
-  return {
-    ...row,
-    fluidCapacities: row.fluidCapacities as FluidCapacity[],
-    runHoursAt: row.runHoursAt?.toISOString() ?? null,
-    createdAt: row.createdAt.toISOString(),
-  };
-}
 
 export async function requireEquipment(caller: Caller, id: string, capability: Capability): Promise<Rows.Equipment> {
   return (await requireRow(caller, capability, () => db().equipment.findUnique({ where: { id, deletedAt: null } })))
@@ -35,6 +28,20 @@ export async function requireEquipment(caller: Caller, id: string, capability: C
 /** For equipment ids inside a request. */
 export const requireEquipmentAboard = (vesselId: string, equipmentIds: string[] | undefined): Promise<void> =>
   requireAll(equipmentIds, (ids) => db().equipment.count({ where: { vesselId, id: { in: ids }, deletedAt: null } }));
+
+/** The filter of a list that belongs to an item or a whole vessel. A deleted item still has its history. */
+export async function requireListAboard(
+  caller: Caller,
+  { vesselId, equipmentId }: { vesselId?: string; equipmentId?: string },
+): Promise<{ vesselId: string; equipmentId?: string }> {
+  if (!equipmentId) {
+    if (!vesselId) throw invalid("vesselId", "validation.required");
+    await requireVessel(caller, vesselId, "read");
+    return { vesselId };
+  }
+  const { row } = await requireRow(caller, "read", () => db().equipment.findUnique({ where: { id: equipmentId, vesselId } }));
+  return { vesselId: row.vesselId, equipmentId };
+}
 
 async function withWarnings(caller: Caller, row: Rows.Equipment): Promise<SavedEquipment> {
   const sameAs = (text: string) => ({ equals: literally(text), mode: "insensitive" }) as const;
@@ -68,10 +75,13 @@ export async function listEquipment(
 
 export async function createEquipment(
   caller: Caller,
-  { editedAt, ...data }: RouteInput<"createEquipment">,
+  { editedAt, runHours, ...data }: RouteInput<"createEquipment">,
 ): Promise<SavedEquipment> {
   await requireVessel(caller, data.vesselId, "editLedger");
-  return withWarnings(caller, await db().equipment.create({ data }));
+  const row = await db().equipment.create({ data });
+  if (typeof runHours !== "number") return withWarnings(caller, row);
+  const first = { id: row.id, hours: runHours, readAt: editInstant(editedAt) };
+  return withWarnings(caller, (await logReading(row, first, "runHours")).item);
 }
 
 export async function getEquipment(caller: Caller, { id }: RouteInput<"getEquipment">): Promise<Equipment> {
@@ -80,20 +90,32 @@ export async function getEquipment(caller: Caller, { id }: RouteInput<"getEquipm
 
 export async function updateEquipment(
   caller: Caller,
-  { id, editedAt, ...fields }: RouteInput<"updateEquipment">,
+  { id, editedAt, runHours, ...fields }: RouteInput<"updateEquipment">,
 ): Promise<SavedEquipment> {
   const row = await requireEquipment(caller, id, "editLedger");
+  if (runHours === null && row.runHours !== null) throw invalid("runHours", "ledger.hoursStay");
+  if (typeof runHours === "number") await logReading(row, { hours: runHours, readAt: editInstant(editedAt) }, "runHours");
   return withWarnings(
     caller,
     await db().equipment.update({ where: { id }, data: winningFields(row, fields, editedAt) }),
   );
 }
 
+export async function logRunHours(
+  caller: Caller,
+  { id, readingId, readAt, editedAt, ...fields }: RouteInput<"logRunHours">,
+): Promise<Equipment> {
+  const row = await requireEquipment(caller, id, "logService");
+  const reading = { ...fields, id: readingId, readAt: editInstant(readAt ?? editedAt) };
+  return presentEquipment((await logReading(row, reading, "hours")).item);
+}
+
 export async function deleteEquipment(
   caller: Caller,
   { id }: RouteInput<"deleteEquipment">,
 ): Promise<Record<string, never>> {
-  await requireEquipment(caller, id, "editLedger");
+  const equipmentName = equipmentLabel(await requireEquipment(caller, id, "editLedger"));
+  await db().serviceRecord.updateMany({ where: { equipmentId: id, equipmentName: { not: equipmentName } }, data: { equipmentName } });
   const gone = { deletedAt: new Date() };
   const itsOwn = { updateMany: { where: { deletedAt: null }, data: gone } };
   await db().equipment.update({ where: { id }, data: { ...gone, tasks: itsOwn, faultCodes: itsOwn } });

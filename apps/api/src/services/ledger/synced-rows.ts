@@ -1,6 +1,6 @@
 import type { Equipment, FaultCode, ServiceRecord, Task } from "@ledger/shared";
 import { db } from "../../lib/database";
-import { presentEquipment } from "./equipment.service";
+import { presentEquipment, presentFaultCode, presentServiceRecord, presentTask } from "./present";
 
 const alive = (ids: string[]) => ({ where: { id: { in: ids }, deletedAt: null } });
 
@@ -8,20 +8,10 @@ export const loadEquipment = async (ids: string[]): Promise<Equipment[]> =>
   (await db().equipment.findMany(alive(ids))).map(presentEquipment);
 
 export const loadFaultCodes = async (ids: string[]): Promise<FaultCode[]> =>
-  (await db().faultCode.findMany(alive(ids))).map(({ fieldTimes, deletedAt, ...row }) => ({
-    ...row,
-    createdAt: row.createdAt.toISOString(),
-  }));
+  (await db().faultCode.findMany(alive(ids))).map(presentFaultCode);
 
 export const loadTasks = async (ids: string[]): Promise<Task[]> =>
-  (await db().maintenanceTask.findMany(alive(ids))).map(({ fieldTimes, deletedAt, ...row }) => ({
-    ...row,
-    createdAt: row.createdAt.toISOString(),
-  }));
+  (await db().maintenanceTask.findMany(alive(ids))).map(presentTask);
 
 export const loadServiceRecords = async (ids: string[]): Promise<ServiceRecord[]> =>
-  (await db().serviceRecord.findMany({ where: { id: { in: ids } } })).map(({ fieldTimes, ...row }) => ({
-    ...row,
-    createdAt: row.createdAt.toISOString(),
-    deletedAt: row.deletedAt?.toISOString() ?? null,
-  }));
+  (await db().serviceRecord.findMany({ where: { id: { in: ids } } })).map(presentServiceRecord);
