@@ -319,6 +319,7 @@ CREATE TABLE "Equipment" (
     "installDate" TEXT,
     "runHours" DOUBLE PRECISION,
     "runHoursAt" TIMESTAMPTZ(3),
+    "readings" JSONB NOT NULL DEFAULT '[]',
     "fluidCapacities" JSONB NOT NULL DEFAULT '[]',
     "notes" TEXT NOT NULL DEFAULT '',
     "fieldTimes" JSONB NOT NULL DEFAULT '{}',
@@ -326,6 +327,18 @@ CREATE TABLE "Equipment" (
     "deletedAt" TIMESTAMPTZ(3),
 
     CONSTRAINT "Equipment_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "HourReading" (
+    "id" UUID NOT NULL,
+    "equipmentId" UUID NOT NULL,
+    "hours" DOUBLE PRECISION NOT NULL,
+    "readAt" TIMESTAMPTZ(3) NOT NULL,
+    "meterReplaced" BOOLEAN NOT NULL DEFAULT false,
+    "withdrawnAt" TIMESTAMPTZ(3),
+
+    CONSTRAINT "HourReading_pkey" PRIMARY KEY ("id")
 );
 
 -- CreateTable
@@ -355,6 +368,8 @@ CREATE TABLE "MaintenanceTask" (
     "procedure" TEXT NOT NULL DEFAULT '',
     "lastDoneDate" TEXT,
     "lastDoneHours" DOUBLE PRECISION,
+    "lastDoneHoursAt" TIMESTAMPTZ(3),
+    "watchFrom" TEXT NOT NULL DEFAULT '',
     "fieldTimes" JSONB NOT NULL DEFAULT '{}',
     "createdAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
     "deletedAt" TIMESTAMPTZ(3),
@@ -367,6 +382,7 @@ CREATE TABLE "ServiceRecord" (
     "id" UUID NOT NULL,
     "vesselId" UUID NOT NULL,
     "equipmentId" UUID,
+    "equipmentName" TEXT NOT NULL DEFAULT '',
     "date" TEXT NOT NULL,
     "vendor" TEXT NOT NULL DEFAULT '',
     "description" TEXT NOT NULL,
@@ -374,6 +390,7 @@ CREATE TABLE "ServiceRecord" (
     "currency" TEXT,
     "documentIds" UUID[] DEFAULT ARRAY[]::UUID[],
     "notes" TEXT[] DEFAULT ARRAY[]::TEXT[],
+    "noteStamps" JSONB NOT NULL DEFAULT '[]',
     "fieldTimes" JSONB NOT NULL DEFAULT '{}',
     "createdBy" UUID,
     "createdAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
@@ -497,6 +514,12 @@ CREATE INDEX "SeatEvent_seatId_idx" ON "SeatEvent"("seatId");
 CREATE INDEX "Equipment_vesselId_id_idx" ON "Equipment"("vesselId", "id");
 
 -- CreateIndex
+CREATE INDEX "Equipment_vesselId_category_id_idx" ON "Equipment"("vesselId", "category", "id");
+
+-- CreateIndex
+CREATE INDEX "HourReading_equipmentId_readAt_idx" ON "HourReading"("equipmentId", "readAt");
+
+-- CreateIndex
 CREATE INDEX "FaultCode_vesselId_id_idx" ON "FaultCode"("vesselId", "id");
 
 -- CreateIndex
@@ -506,10 +529,16 @@ CREATE INDEX "FaultCode_equipmentId_idx" ON "FaultCode"("equipmentId");
 CREATE INDEX "MaintenanceTask_vesselId_id_idx" ON "MaintenanceTask"("vesselId", "id");
 
 -- CreateIndex
+CREATE INDEX "MaintenanceTask_vesselId_watchFrom_idx" ON "MaintenanceTask"("vesselId", "watchFrom");
+
+-- CreateIndex
 CREATE INDEX "MaintenanceTask_equipmentId_idx" ON "MaintenanceTask"("equipmentId");
 
 -- CreateIndex
 CREATE INDEX "ServiceRecord_vesselId_date_id_idx" ON "ServiceRecord"("vesselId", "date", "id");
+
+-- CreateIndex
+CREATE INDEX "ServiceRecord_equipmentId_date_id_idx" ON "ServiceRecord"("equipmentId", "date", "id");
 
 -- CreateIndex
 CREATE UNIQUE INDEX "QrAccess_token_key" ON "QrAccess"("token");
@@ -576,6 +605,9 @@ ALTER TABLE "SeatEvent" ADD CONSTRAINT "SeatEvent_actorId_fkey" FOREIGN KEY ("ac
 
 -- AddForeignKey
 ALTER TABLE "Equipment" ADD CONSTRAINT "Equipment_vesselId_fkey" FOREIGN KEY ("vesselId") REFERENCES "Vessel"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "HourReading" ADD CONSTRAINT "HourReading_equipmentId_fkey" FOREIGN KEY ("equipmentId") REFERENCES "Equipment"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "FaultCode" ADD CONSTRAINT "FaultCode_equipmentId_fkey" FOREIGN KEY ("equipmentId") REFERENCES "Equipment"("id") ON DELETE CASCADE ON UPDATE CASCADE;

@@ -49,7 +49,7 @@ export function updateEquipmentEdit(item: Equipment, set: Partial<Omit<Equipment
 export function deleteEquipmentEdit(item: Equipment, tasks: Task[], faultCodes: FaultCode[]): Edit<"deleteEquipment"> {
   const { id, vesselId } = item;
   const itsOwn = (table: "tasks" | "faultCodes", rows: (Task | FaultCode)[]): Effect[] =>
-    rows.filter(({ equipmentId }) => equipmentId === id).map((row) => ({ table, id: row.id, remove: true }));
+    rows.filter(({ equipmentId }) => equipmentId === id).map((row) => ({ table, id: row.id, remove: true }) as Effect);
   return {
     vesselId, route: "deleteEquipment", input: { id },
     effects: [{ table: "equipment", id, remove: true }, ...itsOwn("tasks", tasks), ...itsOwn("faultCodes", faultCodes)],
