@@ -52,6 +52,7 @@ function tallyPage({ blocks, language }: PageContent): { tally: Map<string, numb
 
 export function packIndex(contents: PageContent[]): PackedIndex {
   const lists = new Map<string, number[]>();
+  let traits: Trait[] = [];
   const pages = contents.map((content, place): PageFacts => {
     const { tally, length } = tallyPage(content);
     for (const [term, count] of tally) {
@@ -59,12 +60,8 @@ export function packIndex(contents: PageContent[]): PackedIndex {
       if (list) list.push(place, Math.min(count, 0xffff));
       else lists.set(term, [place, Math.min(count, 0xffff)]);
     }
-    return {
-      page: content.page,
-      language: content.language,
-      length,
-      traits: traitsOf(content.blocks, content.language, tally),
-    };
+    traits = traitsOf(content.blocks, content.language, tally, traits);
+    return { page: content.page, language: content.language, length, traits };
   });
   const terms = [...lists.keys()].sort();
   const packed: number[] = [];

@@ -11,6 +11,8 @@ export const NOT = "not";
 
 const CHAIN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:(?:-|(?<=\d)[.,/](?=\d)|(?<=[nN])['’](?=[tT]\b))[\p{L}\p{M}\p{N}]+)*/gu;
 const PIECE = /\d+(?:[.,]\d+)?|[\p{L}\p{M}]+/gu;
+/** Printed with a hyphen or without: "anti-freeze", "re-start". */
+const PREFIXED = /^(?:anti|auto|bio|de|multi|non|over|pre|re|semi|sub|under)-\p{L}+$/iu;
 const MAX_WORD_LENGTH = 48;
 
 /** The words that carry meaning. `TW-4471-02` gives itself as `tw447102`, then its pieces. */
@@ -26,7 +28,8 @@ export function wordsOf(text: string, language: TextLanguage): TextWord[] {
       continue;
     }
     const pieces = [...chain.matchAll(PIECE)];
-    if (pieces.length > 1 && /\d/.test(chain)) add(fold(chain).replace(/[-.,/]/g, ""), index, chain.length);
+    if (pieces.length > 1 && (/\d/.test(chain) || PREFIXED.test(chain)))
+      add(fold(chain).replace(/[-.,/]/g, ""), index, chain.length);
     for (const piece of pieces) add(fold(piece[0]).replace(",", "."), index + piece.index, piece[0].length);
   }
   return words;

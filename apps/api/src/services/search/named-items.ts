@@ -1,6 +1,5 @@
 import type { Equipment } from "@ledger/shared";
-import { terms } from "../../lib/manual-text/terms";
-import type { Question } from "./question";
+import { terms, tokensOf, type Token } from "../../lib/manual-text/terms";
 import type { Manual } from "./shelf";
 
 export type Item = Pick<Equipment, "id" | "category" | "name" | "maker" | "model">;
@@ -18,17 +17,23 @@ const CATEGORY_CONCEPTS: Record<Item["category"], string[]> = {
   other: [],
 };
 
-const FIT = { named: 1.5, ofItsKind: 1.25 };
+const FIT = { named: 2, ofItsKind: 1.4 };
 
-/** In a search of the whole vessel, favours the manuals of an item that the question names by maker, model or kind. */
-export function manualFit({ concepts, stems }: Question, items: Item[]): (manual: Manual) => number {
-  const fits = new Map(
-    items.map(({ id, category, name, maker, model }) => {
-      const isAsked = (term: string): boolean => term.length > 2 && stems.has(term);
-      const names = terms(`${maker} ${model}`, "en").filter((term) => !/^\d{1,3}$/.test(term));
-      const kinds = [...CATEGORY_CONCEPTS[category], ...terms(name, "en")];
-      return [id, names.some(isAsked) ? FIT.named : kinds.some((kind) => concepts.has(kind)) ? FIT.ofItsKind : 1];
-    }),
-  );
+/** The stems of an item's maker and model. */
+export const namesOf = ({ maker, model }: Item): string[] =>
+  tokensOf(`${maker} ${model}`, "en")
+    .map(({ stem }) => stem)
+    .filter((stem) => stem.length > 1 && !/^\d{1,3}$/.test(stem));
+
+/** Favours the manuals of an item that the question names by maker, model or kind. */
+export function manualFit(tokens: Token[], items: Item[]): (manual: Manual) => number {
+  const asked = new Set(tokens.flatMap(({ stem, concepts }) => [stem, ...concepts]));
+  const fitOf = (item: Item): number => {
+    if (namesOf(item).some((name) => asked.has(name))) return FIT.named;
+    return [...CATEGORY_CONCEPTS[item.category], ...terms(item.name, "en")].some((kind) => asked.has(kind))
+      ? FIT.ofItsKind
+      : 1;
+  };
+  const fits = new Map(items.map((item) => [item.id, fitOf(item)]));
   return ({ equipmentIds }) => Math.max(1, ...equipmentIds.map((id) => fits.get(id) ?? 1));
 }

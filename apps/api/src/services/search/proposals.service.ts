@@ -4,7 +4,7 @@ import { db } from "../../lib/database";
 import { fold } from "../../lib/manual-text/languages";
 import { requireEquipment } from "../ledger/equipment.service";
 import { faultCodesOn, tasksOn } from "./proposals";
-import { bestLanguage } from "./rank-pages";
+
 import { readPages } from "./reading.service";
 import { manualsIn } from "./shelf";
 
@@ -26,8 +26,7 @@ export async function listProposals(caller: Caller, { id }: RouteInput<"listProp
   const isNewTask = firstSeen((await db().maintenanceTask.findMany({ where })).map(({ title }) => fold(title)));
   const proposals: Proposals = { faultCodes: [], tasks: [] };
 
-  for (const { documentId, postings } of await manualsIn({ vesselId, equipmentId: id })) {
-    const language = bestLanguage(postings.pages, [caller.language, "en"]);
+  for (const { documentId, postings, language } of await manualsIn({ vesselId, equipmentId: id }, [caller.language])) {
     const places = new Set(SIGNS.flatMap((sign) => [...postings.of(sign)].filter((_, index) => index % 2 === 0)));
     const pages = postings.pages
       .filter(

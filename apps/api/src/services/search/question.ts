@@ -1,19 +1,18 @@
-import { findFaultCodes, parseFaultCodes, type Language } from "@ledger/shared";
-import { MEASURE_CONCEPTS, SYMPTOM_CONCEPTS } from "../../lib/manual-text/glossary";
-import { languageOf } from "../../lib/manual-text/language-of";
-import { TEXT_LANGUAGES, type TextLanguage } from "../../lib/manual-text/languages";
-import type { Trait } from "../../lib/manual-text/page-traits";
+import { findFaultCodes, normalizeFaultCode, parseFaultCodes } from "@ledger/shared";
+import { TEXT_LANGUAGES, VAGUE_WORDS, type TextLanguage } from "../../lib/manual-text/languages";
 import { codeTerm } from "../../lib/manual-text/postings";
 import { stem } from "../../lib/manual-text/stem";
 import { tokensOf, type Token } from "../../lib/manual-text/terms";
-import { NOT } from "../../lib/manual-text/words";
+import { namesOf, type Item } from "./named-items";
 import { longerForms, respellings } from "./near-words";
+import { asksHowMuch, wantedTrait, type Wanted } from "./question-kind";
 import type { Manual } from "./shelf";
 
 /** One word or code of a question. */
 export interface Clue {
   typed: string;
-  isCode: boolean;
+  /** A `name` is the maker or model of an item, which says which manual is meant more than which page. */
+  kind: "word" | "vague" | "code" | "name";
   /** Terms that may stand for it, each with its worth: how sure the match is, times how rare the term is. */
   terms: Map<string, number>;
   /** The worth of its best term; for a word that no manual holds, that of a term on one page. */
@@ -21,77 +20,110 @@ export interface Clue {
 }
 
 export interface Question {
-  language: TextLanguage;
   clues: Clue[];
-  /** The kinds of page that answer such a question. */
-  wants: Trait[];
-  concepts: Set<string>;
-  stems: Set<string>;
+  tokens: Token[];
+  wants: Wanted | undefined;
 }
 
-const MAX_CLUES = 60;
-const SURENESS = { stem: 1, concept: 1, related: 0.5, respelt: 0.8, code: 3 };
+export interface Asked {
+  text: string;
+  faultCode: string;
+  language: TextLanguage;
+}
 
-const pagesWith = (manuals: Manual[], term: string): number =>
-  manuals.reduce((sum, { postings }) => sum + postings.of(term).length / 2, 0);
+const MAX_WORDS = 60;
+const MAX_CODES = 10;
+const SURENESS = { same: 1, concept: 1, respelt: 0.8, related: 0.5 };
+const WEIGHT = { word: 1, code: 3, name: 0.3, piece: 0.3, vague: 0.3 };
+/** In text that is not a fault-code field, `L100` or `M8` is more likely a model or a bolt. */
+const SURELY_A_CODE = /^(?![a-df-z][a-z]{0,2}\d{1,3}$)/;
 
-function termsFor(tokens: Token[], index: number, language: TextLanguage, manuals: Manual[]): Map<string, number> {
+const isHeld = (manuals: Manual[], term: string): boolean => manuals.some(({ postings }) => postings.of(term).length);
+
+/** BM25's inverse document frequency, among the pages in the language that each manual is read in. */
+function rarityIn(manuals: Manual[]): (term?: string) => number {
+  const counted = ({ postings, language }: Manual, place: number): boolean =>
+    !language || postings.pages[place]?.language === language;
+  const total = manuals.reduce(
+    (sum, manual) => sum + manual.postings.pages.filter((_, place) => counted(manual, place)).length,
+    0,
+  );
+  const allPages = manuals.reduce((sum, { postings }) => sum + postings.pages.length, 0);
+  return (term = "") => {
+    let [pages, anyLanguage] = [0, 0];
+    for (const manual of manuals) {
+      const list = manual.postings.of(term);
+      anyLanguage += list.length / 2;
+      for (let index = 0; index < list.length; index += 2) if (counted(manual, list[index] ?? 0)) pages += 1;
+    }
+    pages = Math.max(pages, anyLanguage / (allPages / total));
+    return Math.log(1 + (total - pages + 0.5) / (Math.max(pages, 1) + 0.5));
+  };
+}
+
+function termsFor(
+  token: Token,
+  beside: (Token | undefined)[],
+  language: TextLanguage,
+  manuals: Manual[],
+): Map<string, number> {
   const terms = new Map<string, number>();
-  const token = tokens[index];
-  if (!token) return terms;
   const add = (more: string[], sureness: number): void => more.forEach((term) => terms.set(term, sureness));
+  // "sea cock" may be printed "seacock", and "4471 02" as one part number.
+  const [before, after] = beside.map((other) => other?.word ?? " ");
+  add([stem(before + token.word, language), stem(token.word + after, language)], SURENESS.related);
   add(
     [...TEXT_LANGUAGES.map((other) => stem(token.word, other)), ...longerForms(token.stem, manuals)],
     SURENESS.related,
   );
-  if (!token.concepts.length && !pagesWith(manuals, token.stem))
+  if (!token.concepts.length && !isHeld(manuals, token.stem))
     add(respellings(token.stem, language, manuals), SURENESS.respelt);
-  // "sea cock" may be printed "seacock", and "4471 02" as one part number.
-  const joined = [`${tokens[index - 1]?.word ?? " "}${token.word}`, `${token.word}${tokens[index + 1]?.word ?? " "}`];
-  add(
-    joined.map((word) => stem(word, language)),
-    SURENESS.related,
-  );
+  // `1000c` may be the code 0x0001000C.
+  add(/^\d[\da-f]{3,}$/.test(token.word) ? [codeTerm(normalizeFaultCode(token.word))] : [], SURENESS.same);
   add(token.concepts, SURENESS.concept);
-  return terms.set(token.stem, SURENESS.stem);
+  return terms.set(token.stem, SURENESS.same);
 }
 
-function wantedTraits(concepts: Set<string>, tokens: Token[], hasCode: boolean): Trait[] {
-  const asksOf = (kind: Set<string>): boolean => [...concepts].some((concept) => kind.has(concept));
-  if (concepts.has("#part-number") || concepts.has("#spare")) return ["parts"];
-  if (hasCode || asksOf(SYMPTOM_CONCEPTS) || concepts.has("#fault") || tokens.some(({ word }) => word === NOT))
-    return ["troubleshooting"];
-  if (concepts.has("#interval")) return ["schedule"];
-  return asksOf(MEASURE_CONCEPTS) ? ["specifications"] : [];
-}
-
-export function understand(text: string, faultCode: string, reader: Language, manuals: Manual[]): Question {
-  const language = languageOf(text, reader);
-  const tokens = tokensOf(`${faultCode}\n${text}`, language).slice(0, MAX_CLUES);
-  const codes = [...parseFaultCodes(faultCode), ...findFaultCodes(text)];
-  const pageCount = manuals.reduce((sum, { postings }) => sum + postings.pages.length, 0);
-  const rarity = (pages: number): number => Math.log(1 + (pageCount - pages + 0.5) / (pages + 0.5));
-
+export function understand({ text, faultCode, language }: Asked, manuals: Manual[], items: Item[]): Question {
+  const tokens = tokensOf(`${faultCode}\n${text}`, language).slice(0, MAX_WORDS);
+  const names = new Set(items.flatMap(namesOf));
+  const rarity = rarityIn(manuals);
   const clues = new Map<string, Clue>();
-  const add = (key: string, typed: string, sureness: Map<string, number>, isCode: boolean): void => {
-    const terms = new Map<string, number>();
-    for (const [term, sure] of sureness) {
-      const pages = pagesWith(manuals, term);
-      if (pages) terms.set(term, sure * rarity(pages));
-    }
-    if (clues.size < MAX_CLUES)
-      clues.set(key, { typed, isCode, terms, worth: terms.size ? Math.max(...terms.values()) : rarity(1) });
-  };
-  for (const { typed, normal } of codes)
-    add(codeTerm(normal), typed, new Map([[codeTerm(normal), SURENESS.code]]), true);
-  tokens.forEach((token, index) => add(token.stem, token.word, termsFor(tokens, index, language, manuals), false));
 
-  const concepts = new Set(tokens.flatMap((token) => token.concepts));
-  return {
-    language,
-    clues: [...clues.values()],
-    concepts,
-    stems: new Set(tokens.map((token) => token.stem)),
-    wants: wantedTraits(concepts, tokens, codes.length > 0),
-  };
+  function add(key: string, typed: string, kind: Clue["kind"], weight: number, sureness: Map<string, number>): void {
+    const held = [...sureness].filter(([term]) => isHeld(manuals, term));
+    const terms = new Map(held.map(([term, sure]) => [term, weight * sure * rarity(term)]));
+    const worth = terms.size ? Math.max(...terms.values()) : weight * rarity();
+    if (worth > (clues.get(key)?.worth ?? 0)) clues.set(key, { typed, kind, terms, worth });
+  }
+
+  const inText = findFaultCodes(text).filter(({ normal }) => SURELY_A_CODE.test(normal) && !names.has(normal));
+  // A named alarm, such as "Low oil", is searched by its words.
+  const codes = [...parseFaultCodes(faultCode), ...inText].filter(
+    ({ normal }) => /\d/.test(normal) || normal.length <= 3,
+  );
+  for (const { typed, normal } of codes.slice(0, MAX_CODES))
+    add(codeTerm(normal), typed, "code", WEIGHT.code, new Map([[codeTerm(normal), 1]]));
+
+  tokens.forEach((token, index) => {
+    const whole = tokens.find(
+      (other) => other.word !== token.word && other.start <= token.start && other.end >= token.end,
+    );
+    const isName = [token, whole].some((other) => other && names.has(other.stem) && !other.concepts.length);
+    const isVague = VAGUE_WORDS.has(token.word) && !token.concepts.length;
+    const weight =
+      (isName ? WEIGHT.name : isVague ? WEIGHT.vague : WEIGHT.word) *
+      (whole && /\d/.test(whole.word) ? WEIGHT.piece : 1);
+    add(
+      token.stem,
+      token.word,
+      isName ? "name" : isVague ? "vague" : "word",
+      weight,
+      termsFor(token, [tokens[index - 1], tokens[index + 1]], language, manuals),
+    );
+  });
+  if (asksHowMuch(text) && isHeld(manuals, "#capacity"))
+    add("#capacity", "", "word", SURENESS.related, new Map([["#capacity", 1]]));
+
+  return { clues: [...clues.values()], tokens, wants: wantedTrait(text, tokens, faultCode !== "" || codes.length > 0) };
 }

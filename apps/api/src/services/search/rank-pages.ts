@@ -1,5 +1,3 @@
-import type { Language } from "@ledger/shared";
-import type { TextLanguage } from "../../lib/manual-text/languages";
 import type { PageFacts } from "../../lib/manual-text/postings";
 import type { Question } from "./question";
 import type { Manual } from "./shelf";
@@ -10,38 +8,34 @@ export interface RankedPage {
   bm25: number;
   /** How likely such a page is to be the answer, whatever its words. */
   prior: number;
+  score: number;
 }
 
 const SATURATION = 1.2;
+const NEXT_PAGE_SHARE = 0.9;
 const LENGTH_EFFECT = 0.5;
-const PRIOR = { wanted: 1.4, contents: 0.3, legal: 0.6, otherLanguage: 0.5 };
-/** A manual is written in a language if this share of it is; a page or two is a quoted notice. */
-const LEAST_SHARE = 0.04;
+const PRIOR = { contents: 0.3, legal: 0.6, safety: 0.7, otherLanguage: 0.5 };
+const WANTED = { troubleshooting: 1.7, parts: 1.7, specifications: 1.2, schedule: 1.2 };
 
-export function bestLanguage(pages: PageFacts[], choices: TextLanguage[]): TextLanguage | undefined {
-  const lengthIn = (language?: TextLanguage): number =>
-    pages.reduce((sum, page) => sum + (!language || page.language === language ? page.length : 0), 0);
-  const least = lengthIn() * LEAST_SHARE;
-  return choices.find((language) => lengthIn(language) > least);
-}
-
-function priorOf({ traits, language }: PageFacts, question: Question, preferred: TextLanguage | undefined): number {
-  let prior = preferred && language !== preferred ? PRIOR.otherLanguage : 1;
+function priorOf({ traits, language }: PageFacts, { tokens, wants }: Question, manual: Manual): number {
+  const asksOf = (concept: string): boolean => tokens.some(({ concepts }) => concepts.includes(concept));
+  const prior = manual.language && language !== manual.language ? PRIOR.otherLanguage : 1;
   if (traits.includes("contents")) return prior * PRIOR.contents;
-  if (traits.includes("legal") && !question.concepts.has("#warranty")) prior *= PRIOR.legal;
-  return question.wants.some((trait) => traits.includes(trait)) ? prior * PRIOR.wanted : prior;
+  if (wants && traits.includes(wants)) return prior * WANTED[wants];
+  if (traits.includes("legal") && !asksOf("#warranty")) return prior * PRIOR.legal;
+  return traits.includes("safety") && !asksOf("#warning") ? prior * PRIOR.safety : prior;
 }
 
-/** BM25 over whole pages, best first. Each clue counts once, by the best of its terms on the page. */
+/** BM25 over whole pages. Each clue counts once, by the best of its terms on the page. */
 export function rankPages(
   question: Question,
   manuals: Manual[],
-  reader: Language,
+
   fit: (manual: Manual) => number,
 ): RankedPage[] {
   const allPages = manuals.flatMap(({ postings }) => postings.pages);
   const meanLength = allPages.reduce((sum, { length }) => sum + length, 0) / allPages.length;
-  const ranked = manuals.flatMap((manual) => {
+  return manuals.flatMap((manual) => {
     const { pages } = manual.postings;
     const scores = new Float64Array(pages.length);
     const best = new Float64Array(pages.length);
@@ -58,12 +52,27 @@ export function rankPages(
       }
       best.forEach((score, place) => (scores[place] = (scores[place] ?? 0) + score));
     }
-    const preferred = bestLanguage(pages, [reader, question.language, "en"]);
+
     const manualFit = fit(manual);
     return pages.flatMap((facts, place) => {
       const bm25 = scores[place];
-      return bm25 ? [{ manual, facts, bm25, prior: manualFit * priorOf(facts, question, preferred) }] : [];
+      if (!bm25) return [];
+      const prior = manualFit * priorOf(facts, question, manual);
+      return [{ manual, facts, bm25, prior, score: bm25 * prior }];
     });
   });
-  return ranked.sort((a, b) => b.bm25 * b.prior - a.bm25 * a.prior);
+}
+
+/** Best first. Each page of a manual counts for less than the one before, so that one thick book does not fill the list. */
+export function spread<Page extends Pick<RankedPage, "manual" | "score">>(pages: Page[]): Page[] {
+  const shares = new Map<Manual, number>();
+  return pages
+    .sort((a, b) => b.score - a.score)
+    .map((page) => {
+      const share = shares.get(page.manual) ?? 1;
+      shares.set(page.manual, share * NEXT_PAGE_SHARE);
+      return { page, place: page.score * share };
+    })
+    .sort((a, b) => b.place - a.place)
+    .map(({ page }) => page);
 }

@@ -1,6 +1,7 @@
 import type { Language, RouteInput, SearchHit } from "@ledger/shared";
 import { requireVessel, type Caller } from "../../access";
 import { db } from "../../lib/database";
+import { languageOf } from "../../lib/manual-text/language-of";
 import type { TextLanguage } from "../../lib/manual-text/languages";
 import type { Trait } from "../../lib/manual-text/page-traits";
 import { requireEquipmentAboard } from "../ledger/equipment.service";
@@ -8,9 +9,9 @@ import { excerptOf } from "./excerpt";
 import { manualFit, type Item } from "./named-items";
 import { passagesOf } from "./passages";
 import { understand } from "./question";
-import { rankPages } from "./rank-pages";
+import { rankPages, spread } from "./rank-pages";
 import { contentsOf } from "./reading.service";
-import { manualsIn, type Scope } from "./shelf";
+import { manualsIn, type Manual, type Scope } from "./shelf";
 
 export interface ManualQuery extends Scope {
   q: string;
@@ -41,9 +42,9 @@ const DEFAULT_LIMIT = 8;
 const RUNNERS_UP = 12;
 const PASSAGE_WEIGHT = 1.5;
 
-const itemsAboard = (vesselId: string): Promise<Item[]> =>
+const itemsIn = ({ vesselId }: Scope, manuals: Manual[]): Promise<Item[]> =>
   db().equipment.findMany({
-    where: { vesselId, deletedAt: null },
+    where: { vesselId, id: { in: [...new Set(manuals.flatMap(({ equipmentIds }) => equipmentIds))] }, deletedAt: null },
     select: { id: true, category: true, name: true, maker: true, model: true },
   });
 
@@ -54,11 +55,15 @@ export async function searchManuals({
   limit = DEFAULT_LIMIT,
   ...scope
 }: ManualQuery): Promise<ManualHit[]> {
-  const manuals = await manualsIn(scope);
-  const question = understand(q, faultCode ?? "", language, manuals);
+  const asked = { text: q, faultCode: faultCode ?? "", language: languageOf(q, language) };
+  const manuals = await manualsIn(scope, [language, asked.language]);
+  const items = await itemsIn(scope, manuals);
+  const question = understand(asked, manuals, items);
   const { clues } = question;
-  const items = manuals.length > 1 && !scope.equipmentId ? await itemsAboard(scope.vesselId) : [];
-  const candidates = rankPages(question, manuals, language, manualFit(question, items)).slice(0, limit + RUNNERS_UP);
+  const candidates = spread(rankPages(question, manuals, manualFit(question.tokens, items))).slice(
+    0,
+    limit + RUNNERS_UP,
+  );
   if (!candidates.length) return [];
   const contents = await contentsOf(
     candidates.map(({ manual, facts }) => ({ documentId: manual.documentId, page: facts.page })),
@@ -74,8 +79,7 @@ export async function searchManuals({
   });
 
   const fullWorth = clues.reduce((sum, { worth }) => sum + worth, 0);
-  return scored
-    .sort((a, b) => b.score - a.score)
+  return spread(scored)
     .slice(0, limit)
     .map(({ manual, facts, content, passages, best, score }) => {
       const matched = clues.filter((_, index) => best.worths[index]);
@@ -89,9 +93,11 @@ export async function searchManuals({
         traits: facts.traits,
         blocks: passages.filter((passage) => passage.score > best.score / 2).map(({ block }) => block),
         coverage: best.worths.reduce((sum, worth) => sum + worth, 0) / fullWorth,
-        matched: matched.map(({ typed }) => typed),
-        unknown: clues.filter(({ terms }) => !terms.size).map(({ typed }) => typed),
-        codeMatch: matched.some(({ isCode }) => isCode),
+        matched: matched.map(({ typed }) => typed).filter(Boolean),
+        unknown: clues
+          .filter(({ kind, terms }) => (kind === "word" || kind === "code") && !terms.size)
+          .map(({ typed }) => typed),
+        codeMatch: matched.some(({ kind }) => kind === "code"),
       };
     });
 }
