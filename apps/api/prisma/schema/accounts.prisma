@@ -14,6 +14,7 @@ model User {
   signIns           SignIn[]
   seats             Seat[]
   seatEvents SeatEvent[]
+  orderEvents       WorkOrderEvent[]
   idempotentReplies IdempotentReply[]
 }
 

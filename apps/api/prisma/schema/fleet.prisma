@@ -37,6 +37,7 @@ model Workspace {
   vessels           Vessel[]
   seats             Seat[]
   shops             RepairShop[]
+  orderCounters     WorkOrderCounter[]
   idempotentReplies IdempotentReply[]
 }
 

@@ -9,6 +9,7 @@ export * from "./search";
 export * from "./seat";
 export * from "./service-record";
 export * from "./session";
+export * from "./shop";
 export * from "./task";
 export * from "./user";
 export * from "./vessel";

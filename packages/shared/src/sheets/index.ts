@@ -1,1 +1,3 @@
 export * from "./html";
+export * from "./order-html";
+export * from "./order-sheet";
