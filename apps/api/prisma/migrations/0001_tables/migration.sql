@@ -20,6 +20,15 @@ CREATE TYPE "Urgency" AS ENUM ('low', 'normal', 'urgent');
 CREATE TYPE "WorkOrderStatus" AS ENUM ('draft', 'issued', 'sent', 'in_progress', 'completed', 'cancelled');
 
 -- CreateEnum
+CREATE TYPE "Certainty" AS ENUM ('suspected', 'confirmed', 'not_found');
+
+-- CreateEnum
+CREATE TYPE "PaperSize" AS ENUM ('A4', 'Letter');
+
+-- CreateEnum
+CREATE TYPE "OrderRecordState" AS ENUM ('offered', 'saved', 'declined');
+
+-- CreateEnum
 CREATE TYPE "DocumentKind" AS ENUM ('manual', 'brochure', 'factory_guide', 'schematic', 'plumbing', 'invoice', 'warranty', 'receipt');
 
 -- CreateEnum
@@ -175,6 +184,8 @@ CREATE TABLE "RepairShop" (
     "name" TEXT NOT NULL,
     "email" TEXT,
     "phone" TEXT,
+    "language" TEXT,
+    "deletedAt" TIMESTAMPTZ(3),
 
     CONSTRAINT "RepairShop_pkey" PRIMARY KEY ("id")
 );
@@ -185,20 +196,88 @@ CREATE TABLE "WorkOrder" (
     "vesselId" UUID NOT NULL,
     "sessionId" UUID NOT NULL,
     "shopId" UUID,
-    "number" TEXT,
+    "equipmentId" UUID,
     "faultSummary" TEXT NOT NULL,
+    "codes" JSONB NOT NULL DEFAULT '[]',
+    "checks" JSONB NOT NULL DEFAULT '[]',
     "rootCause" TEXT NOT NULL DEFAULT '',
+    "certainty" "Certainty" NOT NULL DEFAULT 'not_found',
     "parts" JSONB NOT NULL DEFAULT '[]',
     "tools" TEXT[] DEFAULT ARRAY[]::TEXT[],
     "photoKeys" TEXT[] DEFAULT ARRAY[]::TEXT[],
     "urgency" "Urgency" NOT NULL DEFAULT 'normal',
+    "citations" JSONB NOT NULL DEFAULT '[]',
+    "playbookPhrases" JSONB NOT NULL DEFAULT '[]',
+    "drafted" JSONB NOT NULL DEFAULT '{}',
+    "draftLanguage" TEXT NOT NULL DEFAULT 'en',
+    "messagesRead" INTEGER NOT NULL DEFAULT 0,
+    "location" TEXT NOT NULL DEFAULT '',
+    "accessNotes" TEXT NOT NULL DEFAULT '',
+    "contactName" TEXT NOT NULL DEFAULT '',
+    "contactPhone" TEXT NOT NULL DEFAULT '',
+    "contactEmail" TEXT NOT NULL DEFAULT '',
+    "approver" TEXT NOT NULL DEFAULT '',
+    "wantedBy" TEXT,
+    "underWarranty" BOOLEAN NOT NULL DEFAULT false,
+    "estimateFirst" BOOLEAN NOT NULL DEFAULT false,
+    "withManualPages" BOOLEAN NOT NULL DEFAULT false,
+    "paper" "PaperSize" NOT NULL DEFAULT 'A4',
     "status" "WorkOrderStatus" NOT NULL DEFAULT 'draft',
+    "number" TEXT,
+    "revision" INTEGER NOT NULL DEFAULT 0,
+    "revising" BOOLEAN NOT NULL DEFAULT false,
+    "version" INTEGER NOT NULL DEFAULT 0,
     "pdfKey" TEXT,
+    "sentRevision" INTEGER,
+    "mail" JSONB,
+    "linkToken" TEXT,
+    "closedAt" TIMESTAMPTZ(3),
+    "shopReport" JSONB,
+    "recordState" "OrderRecordState",
+    "serviceRecordId" UUID,
     "fieldTimes" JSONB NOT NULL DEFAULT '{}',
     "createdAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
     "updatedAt" TIMESTAMPTZ(3) NOT NULL,
 
     CONSTRAINT "WorkOrder_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "WorkOrderRevision" (
+    "orderId" UUID NOT NULL,
+    "revision" INTEGER NOT NULL,
+    "pdfKey" TEXT NOT NULL,
+    "language" TEXT NOT NULL,
+    "sheet" JSONB NOT NULL,
+    "unprintable" TEXT NOT NULL,
+    "issuedAt" TIMESTAMPTZ(3) NOT NULL,
+
+    CONSTRAINT "WorkOrderRevision_pkey" PRIMARY KEY ("orderId","revision")
+);
+
+-- CreateTable
+CREATE TABLE "WorkOrderEvent" (
+    "id" UUID NOT NULL,
+    "orderId" UUID NOT NULL,
+    "kind" TEXT NOT NULL,
+    "userId" UUID,
+    "shopName" TEXT,
+    "revision" INTEGER NOT NULL,
+    "detail" TEXT NOT NULL DEFAULT '',
+    "at" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
+
+    CONSTRAINT "WorkOrderEvent_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "WorkOrderCounter" (
+    "workspaceId" UUID NOT NULL,
+    "year" INTEGER NOT NULL,
+    "last" INTEGER NOT NULL DEFAULT 0,
+    "leaseId" UUID,
+    "leaseEndsAt" TIMESTAMPTZ(3) NOT NULL,
+
+    CONSTRAINT "WorkOrderCounter_pkey" PRIMARY KEY ("workspaceId","year")
 );
 
 -- CreateTable
@@ -484,10 +563,22 @@ CREATE UNIQUE INDEX "ChatMessage_sessionId_position_key" ON "ChatMessage"("sessi
 CREATE INDEX "RepairShop_workspaceId_id_idx" ON "RepairShop"("workspaceId", "id");
 
 -- CreateIndex
+CREATE UNIQUE INDEX "WorkOrder_linkToken_key" ON "WorkOrder"("linkToken");
+
+-- CreateIndex
 CREATE INDEX "WorkOrder_vesselId_id_idx" ON "WorkOrder"("vesselId", "id");
 
 -- CreateIndex
 CREATE INDEX "WorkOrder_sessionId_idx" ON "WorkOrder"("sessionId");
+
+-- CreateIndex
+CREATE INDEX "WorkOrder_shopId_idx" ON "WorkOrder"("shopId");
+
+-- CreateIndex
+CREATE INDEX "WorkOrderEvent_orderId_idx" ON "WorkOrderEvent"("orderId");
+
+-- CreateIndex
+CREATE INDEX "WorkOrderEvent_userId_idx" ON "WorkOrderEvent"("userId");
 
 -- CreateIndex
 CREATE INDEX "Document_vesselId_id_idx" ON "Document"("vesselId", "id");
@@ -578,6 +669,21 @@ ALTER TABLE "WorkOrder" ADD CONSTRAINT "WorkOrder_vesselId_fkey" FOREIGN KEY ("v
 
 -- AddForeignKey
 ALTER TABLE "WorkOrder" ADD CONSTRAINT "WorkOrder_sessionId_fkey" FOREIGN KEY ("sessionId") REFERENCES "DiagnosticSession"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "WorkOrder" ADD CONSTRAINT "WorkOrder_shopId_fkey" FOREIGN KEY ("shopId") REFERENCES "RepairShop"("id") ON DELETE SET NULL ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "WorkOrderRevision" ADD CONSTRAINT "WorkOrderRevision_orderId_fkey" FOREIGN KEY ("orderId") REFERENCES "WorkOrder"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "WorkOrderEvent" ADD CONSTRAINT "WorkOrderEvent_orderId_fkey" FOREIGN KEY ("orderId") REFERENCES "WorkOrder"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "WorkOrderEvent" ADD CONSTRAINT "WorkOrderEvent_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE SET NULL ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "WorkOrderCounter" ADD CONSTRAINT "WorkOrderCounter_workspaceId_fkey" FOREIGN KEY ("workspaceId") REFERENCES "Workspace"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "Document" ADD CONSTRAINT "Document_vesselId_fkey" FOREIGN KEY ("vesselId") REFERENCES "Vessel"("id") ON DELETE CASCADE ON UPDATE CASCADE;

@@ -18,7 +18,7 @@ import { db, Prisma, type Rows } from "../../lib/database";
 import { readFindings, requireSession } from "../assistant";
 import { commit } from "../commit.service";
 import { winningFields } from "../edits";
-import { requireEquipmentAboard } from "../ledger/equipment.service";
+import { requireEquipmentAboard } from "../ledger";
 import { requirePhotosAboard } from "../vault";
 import { changeOrder, contentChanged, currentOrder, requireOpenOrder, requireOrder, wrongState } from "./order-rows";
 import { wakeRenderer } from "./render";
@@ -42,7 +42,10 @@ async function readChat(session: Rows.DiagnosticSession, language: Language): Pr
     select: { photoKeys: true },
     orderBy: { createdAt: "asc" },
   });
-  const { codes, checks, cause, certainty, parts, tools, urgency, citations } = await readFindings(session.id, language);
+  const { codes, checks, cause, certainty, parts, tools, urgency, citations } = await readFindings(
+    session.id,
+    language,
+  );
   const phrases = [
     ...(cause ? [cause] : []),
     ...checks.map(({ check }) => check),

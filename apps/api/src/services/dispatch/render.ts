@@ -1,10 +1,17 @@
-import { orderSheet, translator, type Language, type OrderSheet, type SheetSources, type WorkOrder } from "@ledger/shared";
+import {
+  orderSheet,
+  translator,
+  type Language,
+  type OrderSheet,
+  type SheetSources,
+  type WorkOrder,
+} from "@ledger/shared";
 import { db } from "../../lib/database";
 import { log } from "../../lib/log";
 import { workerPool } from "../../lib/worker-pool";
 import type * as PdfWorker from "../../workers/order-pdf.worker";
 import { sayPhrase } from "../assistant";
-import { presentEquipment } from "../ledger/equipment.service";
+import { presentEquipment } from "../ledger";
 import { renderPage } from "../search";
 
 const RECENT_RECORDS = 3;
