@@ -1,4 +1,6 @@
 import type { ScreenEntry } from "@/lib/screens";
+import { ChatScreen } from "./chat-screen";
+import { NewDiagnosisScreen } from "./new-diagnosis-screen";
 
 declare module "@/lib/screens" {
   interface ScreenParams {
@@ -7,4 +9,7 @@ declare module "@/lib/screens" {
   }
 }
 
-export const diagnoseScreens: ScreenEntry[] = [];
+export const diagnoseScreens: ScreenEntry[] = [
+  { name: "NewDiagnosis", component: NewDiagnosisScreen, path: "vessels/:vesselId/diagnose" },
+  { name: "Chat", component: ChatScreen, path: "vessels/:vesselId/chats/:sessionId" },
+];

@@ -1,0 +1,103 @@
+import { EMERGENCIES, type ReplyBlock } from "@ledger/shared";
+import type { LayoutChangeEvent } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
+import { Button, Column, Line, Notice, Text } from "@/components/ui";
+import { useWords } from "@/i18n";
+import { radius, space, themedStyles } from "@/theme";
+import { useDraft } from "../chat-store";
+import type { Chat } from "../hooks/use-chat";
+import { dropOutgoing } from "../outbox";
+import { isTap, type Turn } from "../turns";
+import { EmergencyCard } from "./emergency-card";
+import { Block } from "./reply-block";
+
+function Unanswered({ turn, chat }: { turn: Turn; chat: Chat }) {
+  const t = useWords();
+  const [draft, setDraft] = useDraft(chat.session.id);
+  const { request, isStored, isTheirs } = turn;
+  const isTyped = !request.answers && !request.choice;
+
+  function takeBack(): void {
+    if (isTyped) setDraft(`${request.text}\n${draft}`.trim());
+    dropOutgoing(turn.id);
+  }
+
+  return (
+    <Notice tone={turn.failure ? "danger" : "neutral"} message={turn.failure ?? t("diagnose.noReply")}>
+      {!isTheirs && !chat.hasEnded && (
+        <Line>
+          <Button
+            grow
+            icon="refresh"
+            label={t("diagnose.retry")}
+            disabled={!chat.isReachable}
+            onPress={() => chat.send(request)}
+          />
+          {!isStored && turn.id !== chat.session.id && (
+            <Button look="secondary" label={t(isTyped ? "common.edit" : "common.cancel")} onPress={takeBack} />
+          )}
+        </Line>
+      )}
+    </Notice>
+  );
+}
+
+interface Props {
+  turn: Turn;
+  blocks: ReplyBlock[];
+  chat: Chat;
+  /** Its steps and options are the ones to answer now. */
+  isCurrent: boolean;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+export function TurnView({ turn, blocks, chat, isCurrent, onLayout }: Props) {
+  const t = useWords();
+  const styles = useStyles();
+  const isLast = turn === chat.turns.at(-1);
+  const emergencies = EMERGENCIES.filter((kind) =>
+    blocks.some((block) => block.kind === "emergency" && block.emergency === kind),
+  );
+  const goOn = (): void => chat.send({ text: t("diagnose.notEmergency"), notEmergency: true });
+  const hasBubble = !isTap(turn);
+  if (!hasBubble && !blocks.length && !isLast) return null;
+  return (
+    <Column onLayout={onLayout} aria-live={isLast ? "polite" : undefined}>
+      {hasBubble && (
+        <Column style={styles.bubble}>
+          <Text ink="onPrimary" selectable>
+            {turn.request.text}
+          </Text>
+        </Column>
+      )}
+      <EmergencyCard emergencies={emergencies} onDismiss={isLast && chat.canSend ? goOn : undefined} />
+      {blocks.map(
+        (block, index) =>
+          block.kind !== "emergency" && (
+            <Block key={block.kind === "step" ? block.id : index} block={block} chat={chat} isCurrent={isCurrent} />
+          ),
+      )}
+      {turn.state === "waiting" && (
+        <Line>
+          <ActivityIndicator size={18} aria-hidden />
+          <Text variant="small" ink="muted">
+            {t("diagnose.working")}
+          </Text>
+        </Line>
+      )}
+      {turn.state === "unanswered" && (isLast || !turn.isStored) && <Unanswered turn={turn} chat={chat} />}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  bubble: {
+    alignSelf: "flex-end",
+    maxWidth: "86%",
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.panel,
+    borderBottomRightRadius: space.xs,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,87 @@
+import { describeIssue, sessionFields } from "@ledger/shared";
+import { useState } from "react";
+import { EquipmentPicker } from "@/components/equipment-picker";
+import { Button, Input, Notice, Page } from "@/components/ui";
+import { useWords } from "@/i18n";
+import { newId } from "@/lib/ids";
+import { useGo, useParams } from "@/lib/screens";
+import { callApi, explain } from "@/services/api";
+import { writeOnline } from "@/services/offline";
+import { useOnline } from "@/store/connection-store";
+import { useDraft } from "../chat-store";
+import { EmergencyCard } from "../components/emergency-card";
+import { SendingNote } from "../components/sending-note";
+import { useTypedEmergencies } from "../hooks/use-typed-emergencies";
+import { sendMessage } from "../outbox";
+import { openingMessage } from "../turns";
+
+export function NewDiagnosisScreen() {
+  const t = useWords();
+  const go = useGo();
+  const online = useOnline();
+  const { vesselId, equipmentId: openedFor } = useParams<"NewDiagnosis">();
+  const [id] = useState(newId);
+  const [equipmentId, setEquipmentId] = useState(openedFor);
+  const [symptom, setSymptom] = useDraft(`${vesselId}.symptom`);
+  const [faultCode, setFaultCode] = useDraft(`${vesselId}.faultCode`);
+  const [tried, setTried] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const emergencies = useTypedEmergencies(symptom);
+
+  // A code on the display may be all that the crew has.
+  const described = symptom.trim() || (faultCode.trim() && t("diagnose.code", { code: faultCode.trim() }));
+  const fields = sessionFields.safeParse({ equipmentId, symptom: described, faultCode }, { reportInput: true });
+  function errorOf(name: "symptom" | "faultCode"): string | undefined {
+    const issue = fields.error?.issues.find(({ path }) => path[0] === name);
+    return tried && issue ? describeIssue(issue, t) : undefined;
+  }
+
+  async function start(): Promise<void> {
+    setTried(true);
+    if (!fields.success) return;
+    try {
+      const session = await writeOnline(vesselId, () => callApi("createSession", { ...fields.data, id, vesselId }));
+      void sendMessage(vesselId, { ...openingMessage(session), notEmergency: emergencies.takeDismissal() });
+    } catch (error) {
+      return setFailure(explain(error));
+    }
+    go.replace("Chat", { vesselId, sessionId: id });
+    setSymptom("");
+    setFaultCode("");
+  }
+
+  const footer = (
+    <>
+      {failure && online ? <Notice tone="danger" message={failure} /> : <SendingNote />}
+      <Button label={t("diagnose.start")} disabled={!online} onPress={start} />
+    </>
+  );
+  return (
+    <Page title={t("diagnose.new")} footer={footer}>
+      <EquipmentPicker
+        label={t("diagnose.item")}
+        noneLabel={t("diagnose.wholeVessel")}
+        chosenIds={equipmentId ? [equipmentId] : []}
+        onChange={([chosen]) => setEquipmentId(chosen)}
+      />
+      <Input
+        multiline
+        label={t("diagnose.symptom")}
+        hint={t("diagnose.symptomHint")}
+        error={errorOf("symptom")}
+        value={symptom}
+        onChangeText={setSymptom}
+      />
+      <EmergencyCard emergencies={emergencies.shown} onDismiss={emergencies.dismiss} />
+      <Input
+        label={t("diagnose.faultCode")}
+        hint={t("diagnose.faultCodeHint")}
+        error={errorOf("faultCode")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={faultCode}
+        onChangeText={setFaultCode}
+      />
+    </Page>
+  );
+}
