@@ -6,6 +6,8 @@ import type { Chat } from "../hooks/use-chat";
 import { withoutRepeats } from "../turns";
 import { TurnView } from "./turn-view";
 
+const AWAIT_THE_USER = ["step", "outcome", "question", "emergency"];
+
 /** The chat, opened at the start of its latest reply: checks are read from the first, not from the last. */
 export function Transcript({ chat, header, footer }: { chat: Chat; header: ReactNode; footer: ReactNode }) {
   const scroll = useRef<ScrollView>(null);
@@ -13,9 +15,7 @@ export function Transcript({ chat, header, footer }: { chat: Chat; header: React
   const { turns } = chat;
   const blocks = withoutRepeats(turns);
   // A question asked on the side leaves the checks before it open.
-  const current = turns.findLastIndex((turn) =>
-    turn.blocks.some(({ kind }) => ["step", "outcome", "question", "emergency"].includes(kind)),
-  );
+  const current = turns.map((turn) => turn.blocks.some(({ kind }) => AWAIT_THE_USER.includes(kind))).lastIndexOf(true);
   const latest = turns.at(-1);
   const growth = `${latest?.id} ${latest?.state} ${latest?.blocks.length}`;
 
