@@ -44,6 +44,9 @@ const settingsSchema = z.object({
   HTTP_ON_OWN_NETWORK: z.stringbool().default(false),
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(60_000),
   SENTRY_DSN: webAddress.pipe(z.string().regex(/\/\/\w+@.+\/\d+$/, "not a Sentry DSN")).optional(),
+  MODEL_CONTEXT_TOKENS: z.coerce.number().int().min(2048).default(8192),
+  MODEL_TIMEOUT_SECONDS: z.coerce.number().positive().max(600).default(20),
+  MODEL_PHOTOS: z.stringbool().default(false),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
 

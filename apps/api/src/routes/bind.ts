@@ -63,7 +63,8 @@ async function serve(route: Route, handler: AnyHandler, exchange: Exchange): Pro
 
   caller.mustCheck = route.access === "public" || route.access === "account" ? undefined : route.access;
   if (route.method !== "GET" && !route.slow) return commit(caller, () => handler(caller, input, exchange));
-  await stopIfRepeat(caller);
+  // A stream's service replays a repeat itself, as a stream.
+  if (route.reply !== "stream") await stopIfRepeat(caller);
   const reply = await handler(caller, input, exchange);
   assertChecked(caller);
   return reply;

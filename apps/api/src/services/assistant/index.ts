@@ -1,2 +1,3 @@
-export { readFindings, sayPhrase } from "./findings";
+export { readFindings } from "./findings";
+export { sayPhrase } from "./phrases";
 export { requireSession } from "./session.service";

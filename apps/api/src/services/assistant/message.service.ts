@@ -6,12 +6,13 @@ import {
   type Page,
   type RouteInput,
 } from "@ledger/shared";
-import { requireAll, type Caller } from "../../access";
+import type { Caller } from "../../access";
 import { invalid, notFound } from "../../lib/api-error";
 import { DAY } from "../../lib/clock";
 import { db } from "../../lib/database";
 import { remaining, type Allowance } from "../allowance.service";
 import { toPage } from "../paging";
+import { requirePhotosAboard } from "../vault";
 import { presentMessage } from "./present";
 import { requireSession } from "./session.service";
 
@@ -53,7 +54,7 @@ export async function attachMessagePhotos(
     where: { id, sessionId, role: "user", createdBy: caller.userId },
   });
   if (!message) throw notFound();
-  await requireAll(added, (ids) => db().photo.count({ where: { vesselId, id: { in: ids } } }));
+  await requirePhotosAboard(vesselId, added);
   const photoKeys = [...new Set([...message.photoKeys, ...added])];
   if (photoKeys.length > MAX_MESSAGE_PHOTOS) {
     throw invalid("photoKeys", "assistant.errors.tooManyPhotos", { limit: MAX_MESSAGE_PHOTOS });

@@ -1,0 +1,162 @@
+import { equipmentLabel, type Equipment, type ReplyBlock } from "@ledger/shared";
+import { blockText } from "../../search";
+import type { Context } from "../context";
+import { firstOfEach, leaders, withStanding } from "../manual/lines";
+import { clip, type ManualPage } from "../manual/pages";
+import { topicFit, topicsOf, type Topic } from "../manual/topics";
+import { phraseOf } from "../phrases";
+import { checkIdsOf } from "../playbook-facts";
+import { matchPlaybook, narrowingOptions, type Playbook, type Situation } from "../playbooks";
+import type { Lead, Progress } from "../progress";
+import { CHOICE } from "./choices";
+import { explainCode, type Code, type ExplainedCode } from "./codes";
+import { subjectFor } from "./consult";
+import { earlierLeads, generalLeads, manualLeads, overdueLeads, warningsOf } from "./leads";
+import { playbookOf } from "./walk";
+
+/** How well a fault table's symptom must fit to be followed. */
+const LEAST_TOPIC_FIT = 0.2;
+/** How much of a symptom running text must hold to be worth quoting. */
+const LEAST_PASSAGE_COVERAGE = 0.33;
+/** A playbook's title restates a symptom in the words that manuals use, but says less than the crew did. */
+const RESTATED = 0.75;
+const MAX_ITEM_OPTIONS = 12;
+
+export const situationOf = ({ item }: Context, symptom: string): Situation => ({
+  symptom,
+  category: item?.category,
+  itemName: item ? `${item.name} ${item.model}` : undefined,
+});
+
+export const playbookFor = (context: Context, symptom: string): Playbook | null =>
+  matchPlaybook(situationOf(context, symptom));
+
+/** The manual's own treatment of a symptom, best first. */
+export function faultTopics(context: Context, text: string, pages: ManualPage[], playbook: Playbook | null): Topic[] {
+  const subject = subjectFor(context, text, pages);
+  const restated = playbook && subjectFor(context, playbook.title[context.language], pages);
+  const scored = pages
+    .flatMap(topicsOf)
+    .filter(({ isFaultFinding, items, title }) => isFaultFinding && title && items.length)
+    .map((topic) => {
+      const [said, meant] = [topicFit(topic, subject), restated ? topicFit(topic, restated) * RESTATED : 0];
+      return { topic, score: withStanding(Math.max(said, meant) + Math.min(said, meant) / 3, topic.page) };
+    })
+    .filter(({ score }) => score >= LEAST_TOPIC_FIT);
+  return leaders(scored, 0.85).map(({ topic }) => topic);
+}
+
+/** Where running text speaks of the symptom. */
+function passages({ t }: Context, pages: ManualPage[], quoted: ManualPage[]): ReplyBlock[] {
+  return pages
+    .slice(0, quoted.length ? 1 : 2)
+    .filter((page) => !quoted.includes(page) && page.hit.coverage >= LEAST_PASSAGE_COVERAGE && page.standing > 0.8)
+    .flatMap(({ hit, blocks, source }): ReplyBlock[] => {
+      const at = hit.blocks[0] ?? 0;
+      const text = blocks
+        .slice(at, at + (blocks[at]?.kind === "heading" ? 2 : 1))
+        .map(blockText)
+        .join(": ");
+      return text
+        ? [{ kind: "quote", label: t("assistant.label.related"), text: clip(text.replaceAll(" | ", " · ")), source }]
+        : [];
+    });
+}
+
+function sayCode({ t }: Context, { code, meaning, source, topics }: ExplainedCode): ReplyBlock[] {
+  if (!meaning || !source) return [{ kind: "notice", text: t("assistant.notice.unknownCode", { code }) }];
+  const warnings = topics.flatMap((topic) =>
+    warningsOf(topic).map((text): ReplyBlock => ({ kind: "quote", label: "", text, source: topic.page.source })),
+  );
+  return [
+    { kind: "quote", label: t("assistant.label.code", { code }), text: meaning, source },
+    ...warnings.slice(0, 1),
+  ];
+}
+
+export function whichItem({ t, items }: Context, candidates: Equipment[], codes: Code[]): ReplyBlock {
+  const options = (candidates.length ? candidates : items)
+    .slice(0, MAX_ITEM_OPTIONS)
+    .map((item) => ({ id: `${CHOICE.item}${item.id}`, label: equipmentLabel(item) }));
+  return {
+    kind: "question",
+    text: t("assistant.ask.item", { code: codes.map(({ typed }) => typed).join(", ") }),
+    options,
+  };
+}
+
+export function whichFault(context: Context, symptom: string): ReplyBlock {
+  const options = narrowingOptions(situationOf(context, symptom)).map(({ playbookId, key }) => ({
+    id: `${CHOICE.playbook}${playbookId}`,
+    label: phraseOf(key, context.language).text,
+  }));
+  return { kind: "question", text: context.t(options.length ? "assistant.ask.fault" : "assistant.ask.more"), options };
+}
+
+export interface Fault {
+  text: string;
+  codes: Code[];
+  /** The item whose codes they are; without one they stay unexplained. */
+  item: Equipment | undefined;
+  pages: ManualPage[];
+}
+
+export interface Examination {
+  blocks: ReplyBlock[];
+  hasUnknownCode: boolean;
+}
+
+/** Takes in what the crew says of the fault: explains its codes, and lines up what to check, likeliest first. */
+export function examine(context: Context, progress: Progress, { text, codes, item, pages }: Fault): Examination {
+  const explained = codes.map((code): ExplainedCode =>
+    item ? explainCode(context, item, code, pages) : { code: code.typed, meaning: null, source: null, topics: [] },
+  );
+  progress.codes = firstOfEach(
+    [...explained.map(({ topics, ...code }) => code), ...progress.codes],
+    ({ code }) => code,
+  );
+  progress.symptom = clip(progress.symptom && progress.symptom !== text ? `${progress.symptom}\n${text}` : text, 2000);
+  const meanings = explained.flatMap(({ meaning }) => meaning ?? []).join(". ");
+  const playbook = playbookFor(context, meanings) ?? playbookFor(context, text);
+  progress.playbookId ??= (playbook ?? playbookFor(context, progress.symptom))?.id ?? null;
+
+  const ofCodes = explained.flatMap(({ topics, meaning }) =>
+    topics.flatMap((topic) => manualLeads(topic, meaning ?? "")),
+  );
+  // With a code that nothing explains, the words around it ("error", "flashing") would match other codes' rows.
+  const describesSymptom = !codes.length || (playbook !== null && !ofCodes.length);
+  const [topic, ...alike] = describesSymptom ? faultTopics(context, `${text} ${meanings}`, pages, playbook) : [];
+  const followed = topic
+    ? [topic, ...alike.filter(({ page }) => page.language === topic.page.language).slice(0, 1)]
+    : [];
+  const fromManual = [...ofCodes, ...followed.flatMap((one) => manualLeads(one))];
+
+  const followedPlaybook = playbookOf(progress);
+  const checkKeys = followedPlaybook ? checkIdsOf(followedPlaybook).map((id) => `check.${id}`) : [];
+  const about = [
+    ...fromManual.map((lead) => lead.text.text),
+    ...checkKeys.map((key) => phraseOf(key, context.language).text),
+  ];
+  const suspects = [...earlierLeads(context, progress), ...overdueLeads(context, about)];
+  const specific = [...suspects, ...fromManual, ...progress.leads.filter(({ kind }) => kind !== "general")];
+  const isAtALoss = !progress.playbookId && !specific.some(({ source }) => source.kind === "manual");
+  progress.leads = firstOfEach<Lead>([...specific, ...(isAtALoss ? generalLeads(context) : [])], ({ id }) => id);
+
+  const blocks: ReplyBlock[] = [
+    ...(item ? explained.flatMap((code) => sayCode(context, code)) : []),
+    ...followed.map(({ title, page }): ReplyBlock => ({
+      kind: "quote",
+      label: context.t("assistant.label.symptom"),
+      text: clip(title),
+      source: page.source,
+    })),
+    ...(codes.length
+      ? []
+      : passages(
+          context,
+          pages,
+          followed.map(({ page }) => page),
+        )),
+  ];
+  return { blocks, hasUnknownCode: explained.length > 0 && !meanings };
+}
