@@ -26,15 +26,19 @@ function refusalOf(error: unknown): unknown {
   return (error as NodeJS.ErrnoException).syscall ? error : new ApiError(400, "cut_off", "vault.cutOff");
 }
 
+async function receiveForm(request: Request, response: Response): Promise<void> {
+  const receive = multer({ dest: incomingFolder(), limits: LIMITS, defParamCharset: "utf8" }).single("file");
+  await promisify(receive)(request, response).catch((error: unknown) => {
+    throw refusalOf(error);
+  });
+}
+
 /** Streams a multipart body's `file` part to disk and lends it to `work`. It is gone when this settles. */
 export async function withUpload<Result>(
   { request, response }: { request: Request; response: Response },
   work: (upload: Upload) => Promise<Result>,
 ): Promise<Result> {
-  const receive = multer({ dest: incomingFolder(), limits: LIMITS, defParamCharset: "utf8" }).single("file");
-  await promisify(receive)(request, response).catch((error: unknown) => {
-    throw refusalOf(error);
-  });
+  await receiveForm(request, response);
   if (!request.file) throw invalid("file", "vault.oneFile");
   const { path, originalname: name } = request.file;
   try {
@@ -43,5 +47,19 @@ export async function withUpload<Result>(
     return await work({ fields: request.body as object, file: { name, source: path }, fileHash: hash.digest("hex") });
   } finally {
     await rm(path, { force: true });
+  }
+}
+
+/** The same for a form whose file may be left out. Its fields are in `request.body`. */
+export async function withOptionalUpload<Result>(
+  { request, response }: { request: Request; response: Response },
+  work: (file: IncomingFile | undefined) => Promise<Result>,
+): Promise<Result> {
+  await receiveForm(request, response);
+  const { file } = request;
+  try {
+    return await work(file && { name: file.originalname, source: file.path });
+  } finally {
+    if (file) await rm(file.path, { force: true });
   }
 }

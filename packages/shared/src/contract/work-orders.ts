@@ -1,9 +1,13 @@
 import { z } from "zod";
-import { byId, edit, id, nothing, paging } from "../schemas/primitives";
-import { WORK_ORDER_STATUSES, workOrderFields, workOrderSchema } from "../schemas/work-order";
+import { SHOP_ACTIONS } from "../domain/work-order-states";
+import { byId, edit, id, MAX_PROSE_LENGTH, nothing, optionalText, paging, text } from "../schemas/primitives";
+import { currencyCode } from "../schemas/service-record";
+import { orderRecordFields, WORK_ORDER_STATUSES, workOrderFields, workOrderSchema } from "../schemas/work-order";
 import { defineRoutes } from "./route";
 
 const action = { method: "POST", access: "dispatch", input: byId, output: workOrderSchema } as const;
+
+const byLink = z.object({ token: text(1000) });
 
 export const workOrderRoutes = defineRoutes({
   listWorkOrders: {
@@ -94,5 +98,55 @@ export const workOrderRoutes = defineRoutes({
     ...action,
     summary: "End the shop's link; issuing again makes a new one",
     path: "/work-orders/:id/revoke-link",
+  },
+  saveOrderRecord: {
+    ...action,
+    summary: "Put a completed order into the service history, with its PDF, and mark tasks done",
+    path: "/work-orders/:id/service-record",
+    input: orderRecordFields.safeExtend({ id }),
+    slow: true,
+  },
+  declineOrderRecord: {
+    ...action,
+    summary: "Keep a completed order out of the service history",
+    path: "/work-orders/:id/decline-record",
+  },
+  getShopPage: {
+    summary: "The shop's page for one order; a link that is unknown, revoked or over gives 410",
+    method: "GET",
+    path: "/w/:token",
+    access: "public",
+    input: byLink,
+    reply: "file",
+  },
+  reportFromShop: {
+    summary: "The form on the shop's page: work started or finished. The file, an invoice, is optional",
+    method: "POST",
+    path: "/w/:token",
+    access: "public",
+    input: byLink.extend({
+      action: z.enum(SHOP_ACTIONS),
+      note: optionalText(MAX_PROSE_LENGTH / 2),
+      cost: optionalText(),
+      currency: currencyCode.optional(),
+    }),
+    reply: "file",
+    upload: true,
+  },
+  getShopPdf: {
+    summary: "The order's last PDF, for the shop",
+    method: "GET",
+    path: "/w/:token/pdf",
+    access: "public",
+    input: byLink,
+    reply: "file",
+  },
+  getShopPhoto: {
+    summary: "A photo of the order's last revision, for the shop",
+    method: "GET",
+    path: "/w/:token/photos/:key",
+    access: "public",
+    input: byLink.extend({ key: id, size: z.enum(["small", "full"]).default("full") }),
+    reply: "file",
   },
 });

@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { LANGUAGES } from "../locales";
 import { CERTAINTIES, citationSchema, phraseSchema, sourceSchema, STEP_ANSWERS, URGENCIES } from "./findings";
-import { calendarDate, id, instant, MAX_PROSE_LENGTH, optionalText, requiredText, text } from "./primitives";
+import { calendarDate, hours, id, instant, MAX_PROSE_LENGTH, optionalText, requiredText, text } from "./primitives";
+import { wholeRecordFields } from "./service-record";
 import { shopSchema } from "./shop";
 
 export const WORK_ORDER_STATUSES = ["draft", "issued", "sent", "in_progress", "completed", "cancelled"] as const;
@@ -76,6 +77,12 @@ export const workOrderFields = z.object({
 });
 export type WorkOrderEdit = z.output<typeof workOrderFields>;
 
+/** The service record that a completed order offers, and the tasks that its work has done. */
+export const orderRecordFields = wholeRecordFields.safeExtend({
+  taskIds: entries(id),
+  hours: hours.nullish(),
+});
+
 const source = sourceSchema.nullable();
 
 /** The part of an order that is drafted from the chat. */
@@ -84,7 +91,13 @@ const chatContentSchema = z.object({
   faultSummary: z.string(),
   codes: z.array(z.object({ code: z.string(), meaning: z.string(), source })),
   checks: z.array(
-    z.object({ id: z.string(), check: z.string(), answer: z.enum(STEP_ANSWERS).nullable(), remark: z.string(), source }),
+    z.object({
+      id: z.string(),
+      check: z.string(),
+      answer: z.enum(STEP_ANSWERS).nullable(),
+      remark: z.string(),
+      source,
+    }),
   ),
   rootCause: z.string(),
   certainty: z.enum(CERTAINTIES),
