@@ -17,6 +17,8 @@ const REPORTS = {
   ],
   fire: [
     "FIRE!",
+    "smoke coming from the charger",
+    "burning smell from the inverter",
     "the generator caught fire",
     "I can't put out the fire",
     "smoke in the engine room",
@@ -30,6 +32,8 @@ const REPORTS = {
   ],
   flooding: [
     "we are taking on water",
+    "water is coming in fast",
+    "the pump can't keep up",
     "can't stop the flooding",
     "the engine room is flooded",
     "tenemos una vía de agua",

@@ -21,6 +21,11 @@ const VOCABULARY = {
     motor brennt, generator brennt, boot brennt, brand im, in brand, brand an bord, motorbrand, kabelbrand,
     schwelbrand, fogo, chamas, a arder`,
   burning: "brennt, is burning, sta bruciando",
+  scorched: `burning smell, smell of burning, smells of burning, smell burning, smells burnt, burning plastic,
+    olor a quemado, huele a quemado, odore di bruciato, puzza di bruciato, odeur de brule, sent le brule, brandgeruch,
+    riecht verbrannt, riecht verschmort, cheiro a queimado, cheira a queimado`,
+  electrics: `inverter, charger, wiring, wires, cable*, socket, inversor, cargador, enchufe, caricabatteri*, cavi,
+    convertisseur, chargeur, wechselrichter, ladegerat, kabel, steckdose, carregador, cabos`,
   smoke: "smoke, smoking, smoky, humo, fumo, fumee, enfume*, rauch, raucht, verraucht, qualm*, fumaca",
   exhaust: "exhaust, tailpipe, escape, scarico, echappement, auspuff*, abgas*",
   inside: `engine room, engineroom, engine bay, engine space, engine compartment, compartment, cabin, saloon, salon,
@@ -35,10 +40,13 @@ const VOCABULARY = {
     nos hundimos, se hunde, hundiendo*, entra mucha agua, entrando mucha agua, via d acqua, falla a bordo, affond*,
     imbarc* acqua, voie d eau, on coule, nous coulons, bateau coule, prend l eau, prenons l eau, l eau monte,
     wassereinbruch, wir sinken, boot sinkt, schiff sinkt, wasser steigt, lauft voll, afund*, meter agua, metendo agua,
-    entrar muita agua, rombo no casco`,
+    entrar muita agua, rombo no casco, coming in fast, pouring in, gushing in,
+    pump ca not keep up, pump cannot keep up, pumps ca not keep up, pumps cannot keep up,
+    bilge is full of water, bilge full of water, el agua sube, sentina llena de agua, l acqua sale, entra molta acqua,
+    sentina piena d acqua, sentina piena di acqua, cale pleine d eau, bilge voll wasser, porao cheio de agua`,
   engine: "engine, motor, motore, moteur, outboard, carb, carbur*, vergaser, generator, generador, generatore, gerador",
   poisoned: `headache*, nausea, nauseas, nauseous, nauseated, dizzy, dizziness, drowsy, drowsiness, carbon monoxide,
-    co alarm, dolor de cabeza, duele la cabeza, mareos, somnol*, monoxido, mal di testa, sonnolenza, capogir*,
+    co alarm, feel sick, feeling sick, feels sick, sleepy, light headed, lightheaded, dolor de cabeza, duele la cabeza, mareos, somnol*, monoxido, mal di testa, sonnolenza, capogir*,
     monossido, mal de tete, maux de tete, mal a la tete, nausee*, vertiges, monoxyde, kopfschmerz*, kopfweh, ubelkeit,
     ist ubel, schwindel*, schwindlig, schlafrig*, benommen*, kohlenmonoxid*, dor de cabeca, dores de cabeca, tontura*,
     sonolen*`,
@@ -71,6 +79,9 @@ const SIGNS: Record<Emergency, Sign[]> = {
   fire: [
     { says: ["fire"] },
     { says: ["smoke"], where: "inside", unless: ["exhaust"] },
+    { says: ["smoke"], where: "electrics" },
+    { says: ["smoke"], about: "scorched", unless: ["exhaust"] },
+    { says: ["scorched"], where: "electrics" },
     { says: ["burning"], where: "inside" },
   ],
   flooding: [
@@ -92,7 +103,7 @@ const read = createMentionReader<Notion>(VOCABULARY, "strict");
 export function detectEmergencies(text: string): Emergency[] {
   const clauses = read(text);
   const shows = ({ says, where, unless = [], about }: Sign) =>
-    (!about || clauses.some((clause) => names(clause, about))) &&
+    (!about || clauses.some((clause) => names(clause, about, false))) &&
     clauses.some(
       (clause) =>
         says.every((notion) => names(clause, notion, false)) &&

@@ -84,7 +84,10 @@ export function matchPlaybook(situation: Situation): Playbook | null {
   const titled = PLAYBOOKS.find(({ title }) => Object.values(title).includes(situation.symptom.trim()));
   if (titled) return titled;
 
-  const clauses = readClauses(situation.symptom);
+  // "The cabin lights don't work" is no sign about the inverter, though it is filed under that item.
+  const clauses = readClauses(situation.symptom).filter(
+    (clause) => clause.mentions.length && !names(clause, "uncovered"),
+  );
   const weights = weighMachines(situation, clauses);
   const candidates = PLAYBOOKS.flatMap((playbook) => {
     const shown = strength(playbook, clauses);

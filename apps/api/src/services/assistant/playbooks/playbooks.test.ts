@@ -134,6 +134,8 @@ describe("matching a symptom", () => {
     ["How do I change the impeller?", "generator", undefined],
     ["the passerelle is not working", "other", undefined],
     ["the windlass motor is smoking", null, undefined],
+    ["the cabin lights don't work", "inverter_electrical", undefined],
+    ["Engine turns over slowly", "propulsion", "no_crank"],
     ["E-42", "generator", undefined],
   ])("%s (%s)", (symptom, category, id) => {
     expect(matchPlaybook({ symptom, category })?.id).toBe(id);

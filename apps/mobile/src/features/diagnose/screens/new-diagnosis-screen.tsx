@@ -1,5 +1,5 @@
 import { describeIssue, sessionFields } from "@ledger/shared";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { EquipmentPicker } from "@/components/equipment-picker";
 import { Button, Input, Notice, Page } from "@/components/ui";
 import { useWords } from "@/i18n";
@@ -20,7 +20,7 @@ export function NewDiagnosisScreen() {
   const go = useGo();
   const online = useOnline();
   const { vesselId, equipmentId: openedFor } = useParams<"NewDiagnosis">();
-  const [id] = useState(newId);
+  const attempt = useRef({ asked: "", id: "" });
   const [equipmentId, setEquipmentId] = useState(openedFor);
   const [symptom, setSymptom] = useDraft(`${vesselId}.symptom`);
   const [faultCode, setFaultCode] = useDraft(`${vesselId}.faultCode`);
@@ -39,8 +39,14 @@ export function NewDiagnosisScreen() {
   async function start(): Promise<void> {
     setTried(true);
     if (!fields.success) return;
+    // The same words again are the same request, in case only its answer was lost.
+    const asked = JSON.stringify(fields.data);
+    if (attempt.current.asked !== asked) attempt.current = { asked, id: newId() };
+    const { id } = attempt.current;
     try {
-      const session = await writeOnline(vesselId, () => callApi("createSession", { ...fields.data, id, vesselId }));
+      const session = await writeOnline(vesselId, () =>
+        callApi("createSession", { ...fields.data, id, vesselId }, { idempotencyKey: id }),
+      );
       void sendMessage(vesselId, { ...openingMessage(session), notEmergency: emergencies.takeDismissal() });
     } catch (error) {
       return setFailure(explain(error));
