@@ -3,7 +3,7 @@ import { dirname, join } from "node:path";
 import type { Language } from "@ledger/shared";
 import sharp from "sharp";
 import { createWorker, OEM, PSM, type Line, type Worker } from "tesseract.js";
-import { languageOf } from "../lib/manual-text/language-of";
+import { languageOf, withLanguages } from "../lib/manual-text/language-of";
 import type { TextLanguage } from "../lib/manual-text/languages";
 import { layOut } from "../lib/page-layout";
 import { blocksText, type Block } from "../lib/page-layout/blocks";
@@ -90,5 +90,5 @@ export async function recognise({
   if (best.sure < SPARSE) best = better(best, await attempt(image, model, best.degrees, PSM.SPARSE_TEXT));
   const language = languageOf(blocksText(best.blocks), expected, 3);
   if (language !== model && language !== "other") best = better(await attempt(image, language, best.degrees), best);
-  return { blocks: best.sure ? best.blocks : [], language };
+  return withLanguages(best.sure ? best.blocks : [], language);
 }

@@ -1,4 +1,4 @@
-import { languageOf } from "../lib/manual-text/language-of";
+import { withLanguages } from "../lib/manual-text/language-of";
 import type { TextLanguage } from "../lib/manual-text/languages";
 import { packIndex, type PackedIndex, type PageContent } from "../lib/manual-text/postings";
 import { layOut } from "../lib/page-layout";
@@ -20,7 +20,7 @@ const OCR_LONG_SIDE = { least: 2000, most: 3600 };
 
 /** Little text beside a large picture or lettering drawn as outlines, or text in a font that maps to no letters. */
 function needsOcr(text: string, { pictured, paths }: Drawing): boolean {
-  const letters = text.replace(/[^\p{L}\p{N}]/gu, "").length;
+  const letters = text.replace(/[^\p{L}\p{N}]+/gu, "").length;
   const garbled = text.length > 200 && letters < text.length / 3 && !text.includes("…");
   return garbled || (letters < 150 && pictured > 0.4) || (letters < 20 && (pictured > 0.1 || paths > 100));
 }
@@ -36,10 +36,12 @@ export function readText({ bytes, from, to }: { bytes: Uint8Array; from: number;
         const drawing = pageDrawing(pdf, page, quarters);
         return { blocks: layOut(words, drawing.rules, box), drawing };
       });
-      const text = blocksText(read?.blocks ?? []);
-      language = languageOf(text, language);
-      const awaitsOcr = read !== undefined && needsOcr(text, read.drawing);
-      return { page: from + offset, language, blocks: JSON.stringify(read?.blocks ?? []), awaitsOcr };
+      const marked = withLanguages(read?.blocks ?? [], language);
+      language = marked.language;
+      // A cover is a title over a photograph, and not worth keeping a whole manual pending for.
+      const isCover = from + offset === 1 && pdf.pageCount > 2 && marked.blocks.length > 1;
+      const awaitsOcr = read !== undefined && !isCover && needsOcr(blocksText(read.blocks), read.drawing);
+      return { page: from + offset, language, blocks: JSON.stringify(marked.blocks), awaitsOcr };
     });
   });
 }

@@ -1,4 +1,5 @@
 import { LANGUAGES } from "@ledger/shared";
+import { blockText, type Block } from "../page-layout/blocks";
 import { GLOSSARY } from "./glossary";
 import { fold, NEGATIONS, STOP_WORDS, TEXT_LANGUAGES, type TextLanguage } from "./languages";
 
@@ -19,12 +20,38 @@ function wordSpeakers(): Map<string, Set<TextLanguage>> {
   return found;
 }
 
-/** The language of `text`. It stays `expected` unless another has `margin` more known words there. */
-export function languageOf(text: string, expected: TextLanguage, margin = 2): TextLanguage {
+type Tally = Record<TextLanguage, number>;
+
+const emptyTally = (): Tally => ({ en: 0, es: 0, it: 0, fr: 0, de: 0, pt: 0, other: 0 });
+
+function tallyOf(text: string): Tally {
   speakers ??= wordSpeakers();
-  const tally = new Map<TextLanguage, number>([[expected, margin - 0.5]]);
-  for (const word of fold(text).split(/[^a-z]+/)) {
-    for (const language of speakers.get(word) ?? []) tally.set(language, (tally.get(language) ?? 0) + 1);
-  }
-  return [...tally].reduce((best, entry) => (entry[1] > best[1] ? entry : best))[0];
+  const tally = emptyTally();
+  for (const word of fold(text).split(/[^a-z]+/)) speakers.get(word)?.forEach((language) => (tally[language] += 1));
+  return tally;
+}
+
+const winner = (tally: Tally, expected: TextLanguage, margin: number): TextLanguage =>
+  TEXT_LANGUAGES.reduce(
+    (best, other) => (tally[other] > tally[best] && tally[other] >= tally[expected] + margin ? other : best),
+    expected,
+  );
+
+/** The language of `text`. It stays `expected` unless another has `margin` more known words there. */
+export const languageOf = (text: string, expected: TextLanguage, margin = 2): TextLanguage =>
+  winner(tallyOf(text), expected, margin);
+
+/** A page's language, and its blocks with those in another language marked. `expected` is that of the page before. */
+export function withLanguages(blocks: Block[], expected: TextLanguage): { language: TextLanguage; blocks: Block[] } {
+  const tallied = blocks.map((block) => ({ block, tally: tallyOf(blockText(block)) }));
+  const total = emptyTally();
+  for (const { tally } of tallied) for (const language of TEXT_LANGUAGES) total[language] += tally[language];
+  const language = winner(total, expected, 2);
+  return {
+    language,
+    blocks: tallied.map(({ block, tally }) => {
+      const own = winner(tally, language, 3);
+      return own === language ? block : { ...block, language: own };
+    }),
+  };
 }

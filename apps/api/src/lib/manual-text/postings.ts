@@ -1,6 +1,6 @@
 import { blockText, type Block } from "../page-layout/blocks";
 import { codesOf } from "./block-codes";
-import { languageOf } from "./language-of";
+
 import type { TextLanguage } from "./languages";
 import { traitsOf, type Trait } from "./page-traits";
 import { tokensOf } from "./terms";
@@ -26,23 +26,19 @@ const HEADING_WEIGHT = 3;
 
 export const codeTerm = (normal: string): string => `@${normal}`;
 
-/** Some manuals set their languages side by side, so a long block may differ from its page. */
-export const blockLanguage = (text: string, page: TextLanguage): TextLanguage =>
-  text.length > 60 ? languageOf(text, page, 3) : page;
-
 function tallyPage({ blocks, language }: PageContent): { tally: Map<string, number>; length: number } {
   const tally = new Map<string, number>();
   let length = 0;
   const add = (term: string, weight: number): void => void tally.set(term, (tally.get(term) ?? 0) + weight);
-  const addText = (text: string, weight: number): void => {
-    for (const { stem, concepts } of tokensOf(text, blockLanguage(text, language))) {
+  const addText = (text: string, weight: number, own = language): void => {
+    for (const { stem, concepts } of tokensOf(text, own)) {
       length += 1;
       add(stem, weight);
       for (const concept of concepts) add(concept, weight);
     }
   };
   for (const block of blocks) {
-    addText(blockText(block), block.kind === "heading" ? HEADING_WEIGHT : 1);
+    addText(blockText(block), block.kind === "heading" ? HEADING_WEIGHT : 1, block.language);
     for (const code of codesOf(block)) add(codeTerm(code), 1);
   }
   for (const header of new Set(blocks.map((block) => (block.kind === "row" ? block.header.join(" | ") : ""))))

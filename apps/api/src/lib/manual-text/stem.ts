@@ -14,8 +14,10 @@ const ENDINGS: Record<TextLanguage, RegExp> = {
 
 /** `word` is folded. */
 export const stem = (word: string, language: TextLanguage): string =>
-  word
-    .replace(/(?<=..[^su])s$/, "")
-    .replace(ENDINGS[language], "")
-    .replace(/(?<=...)[aeioy]{1,2}$/, "")
-    .replace(/(?<=..)([b-z])\1$/, "$1");
+  /\d/.test(word)
+    ? word
+    : word
+        .replace(/(?<=..[^su])s$/, "")
+        .replace(ENDINGS[language], "")
+        .replace(/(?<=...)[aeioy]{1,2}$/, "")
+        .replace(/(?<=..)([b-z])\1$/, "$1");

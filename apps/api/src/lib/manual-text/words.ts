@@ -9,28 +9,26 @@ export interface TextWord {
 
 export const NOT = "not";
 
-const CHAIN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:(?:-|(?<=\d)[.,/](?=\d)|(?<=[nN])['’](?=[tT]\b))[\p{L}\p{M}\p{N}]+)*/gu;
+/** A word, or several that hyphens or a number's separators hold together. */
+export const CHAIN =
+  /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:(?:-|(?<=\d)[.,/](?=\d)|(?<=[nN])['’](?=[tT]\b))[\p{L}\p{M}\p{N}]+)*/gu;
 const PIECE = /\d+(?:[.,]\d+)?|[\p{L}\p{M}]+/gu;
 /** Printed with a hyphen or without: "anti-freeze", "re-start". */
 const PREFIXED = /^(?:anti|auto|bio|de|multi|non|over|pre|re|semi|sub|under)-\p{L}+$/iu;
 const MAX_WORD_LENGTH = 48;
 
-/** The words that carry meaning. `TW-4471-02` gives itself as `tw447102`, then its pieces. */
-export function wordsOf(text: string, language: TextLanguage): TextWord[] {
-  const words: TextWord[] = [];
-  const add = (word: string, start: number, length: number): void => {
-    if (STOP_WORDS[language].has(word) || word.length > MAX_WORD_LENGTH) return;
-    words.push({ word: NEGATIONS[language].has(word) ? NOT : word, start, end: start + length });
-  };
-  for (const { 0: chain, index } of text.matchAll(CHAIN)) {
-    if (!/[\d-]/.test(chain)) {
-      add(fold(chain).replace(/['’]/, ""), index, chain.length);
-      continue;
-    }
-    const pieces = [...chain.matchAll(PIECE)];
-    if (pieces.length > 1 && (/\d/.test(chain) || PREFIXED.test(chain)))
-      add(fold(chain).replace(/[-.,/]/g, ""), index, chain.length);
-    for (const piece of pieces) add(fold(piece[0]).replace(",", "."), index + piece.index, piece[0].length);
-  }
-  return words;
+/** The words in a chain that carry meaning. `TW-4471-02` gives itself as `tw447102`, then its pieces. */
+export function wordsIn(chain: string, language: TextLanguage): TextWord[] {
+  const whole = { word: fold(chain).replace(/[-.,/'’]/g, ""), start: 0, end: chain.length };
+  const pieces = /[\d-]/.test(chain)
+    ? [...chain.matchAll(PIECE)].map(({ 0: piece, index }) => ({
+        word: fold(piece).replace(",", "."),
+        start: index,
+        end: index + piece.length,
+      }))
+    : [whole];
+  const isOneWord = pieces.length > 1 && (/\d/.test(chain) || PREFIXED.test(chain));
+  return (isOneWord ? [whole, ...pieces] : pieces)
+    .filter(({ word }) => !STOP_WORDS[language].has(word) && word.length <= MAX_WORD_LENGTH)
+    .map((found) => (NEGATIONS[language].has(found.word) ? { ...found, word: NOT } : found));
 }

@@ -1,7 +1,13 @@
-export type Block =
+import type { TextLanguage } from "../manual-text/languages";
+
+export type Block = {
+  /** Set where it differs from the page's: some manuals print their languages side by side. */
+  language?: TextLanguage;
+} & (
   | { kind: "heading" | "paragraph"; text: string }
   /** `header` is empty, or names each cell. A cell that spans several rows is repeated in each; one may be "". */
-  | { kind: "row"; cells: string[]; header: string[] };
+  | { kind: "row"; cells: string[]; header: string[] }
+);
 
 export const blockText = (block: Block): string =>
   block.kind === "row" ? block.cells.filter(Boolean).join(" | ") : block.text;

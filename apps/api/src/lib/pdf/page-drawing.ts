@@ -1,9 +1,9 @@
-import { heightOf, widthOf, type Box } from "../page-layout/geometry";
+import type { Box } from "../page-layout/geometry";
 import { upright } from "./page-words";
-import { heap, scratchFloats, type OpenPdf } from "./pdfium";
+import { heap, written, type OpenPdf } from "./pdfium";
 
 type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
-type Point = [x: number, y: number];
+type Point = { x: number; y: number };
 
 export interface Drawing {
   /** Level and upright lines, which may be the borders of tables. */
@@ -22,7 +22,10 @@ const SHORTEST_RULE = 5;
 const MAX_RULES = 3000;
 const MAX_SEGMENTS = 400;
 
-const moved = ([a, b, c, d, e, f]: Matrix, x: number, y: number): Point => [a * x + c * y + e, b * x + d * y + f];
+const moved = (m: Matrix, x: number, y: number): Point => ({
+  x: m[0] * x + m[2] * y + m[4],
+  y: m[1] * x + m[3] * y + m[5],
+});
 
 export function pageDrawing(pdf: OpenPdf, page: number, quarters: number): Drawing {
   const { lib, scratch } = pdf;
@@ -31,20 +34,32 @@ export function pageDrawing(pdf: OpenPdf, page: number, quarters: number): Drawi
 
   function matrixOf(object: number, outer: Matrix): Matrix {
     lib.FPDFPageObj_GetMatrix(object, scratch);
-    const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = scratchFloats(pdf, 6);
+    const [a, b, c, d] = [written(pdf, 0), written(pdf, 1), written(pdf, 2), written(pdf, 3)];
     const [A, B, C, D] = outer;
-    return [a * A + b * C, a * B + b * D, c * A + d * C, c * B + d * D, ...moved(outer, e, f)];
+    const { x, y } = moved(outer, written(pdf, 4), written(pdf, 5));
+    return [a * A + b * C, a * B + b * D, c * A + d * C, c * B + d * D, x, y];
   }
 
   function addRule(points: Point[]): void {
-    const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
-    const rule = upright(Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys), quarters);
-    const sides = [widthOf(rule), heightOf(rule)];
-    if (Math.min(...sides) <= THIN && Math.max(...sides) >= SHORTEST_RULE) drawing.rules.push(rule);
+    let [left, bottom, right, top] = [Infinity, Infinity, -Infinity, -Infinity];
+    for (const { x, y } of points) {
+      left = Math.min(left, x);
+      right = Math.max(right, x);
+      bottom = Math.min(bottom, y);
+      top = Math.max(top, y);
+    }
+    if (Math.min(right - left, top - bottom) <= THIN && Math.max(right - left, top - bottom) >= SHORTEST_RULE)
+      drawing.rules.push(upright(left, bottom, right, top, quarters));
+  }
+
+  function isSpeck(path: number): boolean {
+    lib.FPDFPageObj_GetBounds(path, scratch, scratch + 4, scratch + 8, scratch + 12);
+    return Math.max(written(pdf, 2) - written(pdf, 0), written(pdf, 3) - written(pdf, 1)) < SHORTEST_RULE;
   }
 
   /** A stroked path gives its sides; a filled one is a rule only if it is thin, and otherwise shading. */
   function trace(path: number, outer: Matrix): void {
+    if (outer === IDENTITY && isSpeck(path)) return;
     const count = lib.FPDFPath_CountSegments(path);
     if (count > MAX_SEGMENTS) return;
     const shapes: number[][] = [];
@@ -61,8 +76,7 @@ export function pageDrawing(pdf: OpenPdf, page: number, quarters: number): Drawi
     for (const segments of shapes) {
       const points = segments.map((segment) => {
         lib.FPDFPathSegment_GetPoint(segment, scratch, scratch + 4);
-        const [x = 0, y = 0] = scratchFloats(pdf, 2);
-        return moved(matrix, x, y);
+        return moved(matrix, written(pdf, 0), written(pdf, 1));
       });
       if (stroked) for (let end = 2; end <= points.length; end++) addRule(points.slice(end - 2, end));
       else addRule(points);

@@ -1,5 +1,5 @@
 import { onOneLine, SOFT_HYPHEN, type Box, type Word } from "../page-layout/geometry";
-import { heap, scratchFloats, type OpenPdf } from "./pdfium";
+import { heap, written, type OpenPdf } from "./pdfium";
 
 /** How PDFium reports a hyphen at the end of a line. */
 const LINE_END_HYPHENS = [0x02, 0xad, 0xfffe];
@@ -19,14 +19,19 @@ export function upright(left: number, bottom: number, right: number, top: number
 function isBold(pdf: OpenPdf, text: number, index: number): boolean {
   const length = pdf.lib.FPDFText_GetFontInfo(text, index, pdf.scratch, FONT_NAME_BYTES, 0);
   const name = heap(pdf.lib).HEAPU8.subarray(pdf.scratch, pdf.scratch + Math.min(length, FONT_NAME_BYTES));
-  return /bold|black|heavy|demi|medium|-bd/i.test(String.fromCharCode(...name));
+  return /bold|black|heavy|demi|medium|-bd/i.test(Buffer.from(name).toString("latin1"));
 }
 
 /** A page's words in the order they are drawn, and the quarter turn that most of them share. */
 export function pageWords(pdf: OpenPdf, page: number): { words: Word[]; quarters: number; box: Box } {
   const { lib, scratch } = pdf;
   lib.FPDF_GetPageBoundingBox(page, scratch);
-  const [pageLeft = 0, pageTop = 0, pageRight = 0, pageBottom = 0] = scratchFloats(pdf, 4);
+  const [pageLeft, pageTop, pageRight, pageBottom] = [
+    written(pdf, 0),
+    written(pdf, 1),
+    written(pdf, 2),
+    written(pdf, 3),
+  ];
   const text = lib.FPDFText_LoadPage(page);
   const count = Math.min(lib.FPDFText_CountChars(text), MAX_PAGE_CHARACTERS);
   const words: Word[] = [];
@@ -41,10 +46,11 @@ export function pageWords(pdf: OpenPdf, page: number): { words: Word[]; quarters
     }
     lib.FPDFText_GetLooseCharBox(text, first, scratch);
     lib.FPDFText_GetLooseCharBox(text, last, scratch + 16);
-    const [l1 = 0, t1 = 0, r1 = 0, b1 = 0, l2 = 0, t2 = 0, r2 = 0, b2 = 0] = scratchFloats(pdf, 8);
+    const [x1, x2] = [Math.min(written(pdf, 0), written(pdf, 4)), Math.max(written(pdf, 2), written(pdf, 6))];
+    const [y1, y2] = [Math.min(written(pdf, 3), written(pdf, 7)), Math.max(written(pdf, 1), written(pdf, 5))];
     // A page cut from a spread still holds the text of the page that faced it.
-    if (r2 < pageLeft || l1 > pageRight || t1 < pageBottom || b1 > pageTop) return;
-    const box = upright(Math.min(l1, l2), Math.min(b1, b2), Math.max(r1, r2), Math.max(t1, t2), style.quarters);
+    if (x2 < pageLeft || x1 > pageRight || y2 < pageBottom || y1 > pageTop) return;
+    const box = upright(x1, y1, x2, y2, style.quarters);
     const { left, top, right, bottom } = box;
     const before = words.at(-1);
     // Some fonts follow a ligature with a space that takes no room.

@@ -32,15 +32,17 @@ async function load(): Promise<WrappedPdfiumModule> {
   const wasm = readFileSync(createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm"));
   const lib = await init({ wasmBinary: new Uint8Array(wasm).buffer });
   lib.PDFiumExt_Init();
-  return lib;
+  // The wrappers convert strings, at several times the cost of a call. Only numbers are passed here.
+  return { ...lib, ...lib.pdfium.wasmExports };
 }
 
 /** The views are replaced whenever PDFium's memory grows, so they are never kept. */
-export const heap = ({ pdfium }: WrappedPdfiumModule) => pdfium as unknown as { HEAPU8: Uint8Array; HEAPF32: Float32Array };
+export const heap = ({ pdfium }: WrappedPdfiumModule) =>
+  pdfium as unknown as { HEAPU8: Uint8Array; HEAPF32: Float32Array };
 
-export function scratchFloats({ lib, scratch }: OpenPdf, count: number): Float32Array {
-  return heap(lib).HEAPF32.subarray(scratch / 4, scratch / 4 + count);
-}
+/** A float that the last call wrote to the scratch room. */
+export const written = ({ lib, scratch }: OpenPdf, index: number): number =>
+  heap(lib).HEAPF32[scratch / 4 + index] ?? 0;
 
 export async function withPdf<Result>(bytes: Uint8Array, work: (pdf: OpenPdf) => Result): Promise<Result> {
   const lib = await (loading ??= load());

@@ -8,15 +8,23 @@ export interface Interval {
 const HOURS =
   /(?<![\d.,])(\d{1,2}[.,]?\d{3}|\d{2,3}) ?(?:(?:operating|running|engine) )?(?:h|hrs?|hours?|horas?|ore|heures?|(?:betriebs)?stunden|std)\b/;
 const MONTHS = /\b(\d{1,2}|\p{L}+) (?:months?|meses|mesi|mois|monaten?)\b/u;
-const YEARS = /\b(\d{1,2}|\p{L}+) (?:years?|anos|anni|ans|jahren?)\b/u;
+const YEARS = /\b(\d{1,2}|\p{L}+) (?:years?|yrs?|anos|anni|ans|jahren?)\b/u;
 const MONTHLY =
   /\b(?:monthly|(?:every|each|once a) month|mensual(?:mente)?|cada mes|mensil(?:e|mente)|ogni mese|mensuel\w*|tous les mois|chaque mois|monatlich|mensal(?:mente)?)\b/;
 const YEARLY =
-  /\b(?:annual(?:ly|e|mente)?|yearly|(?:every|each|once a|once per) (?:year|season)|anual(?:mente)?|cada ano|vez (?:al|por) ano|ogni anno|annuel\w*|tous les ans|chaque annee|fois par an|jahrlich|einmal im jahr)\b/;
+  /\b(?:annual(?:ly|e|mente)?|yearly|(?:every|each|once a|once per) (?:year|season)|anual(?:mente)?|cada ano|vez (?:al|por) ano|ogni anno|annuel\w*|tous les ans|chaque annee|une fois par an|jahrlich|einmal im jahr)\b/;
 
 /** "Every" in the six languages. Without it, "12 months" may be a warranty and "50 hours" a running-in. */
-export const RECURS = /\b(?:every|each|intervals?|cada|ogni|tous les|toutes les|chaque|alle)\b/;
-export const ONCE_ONLY = /\b(?:first|initial|primer[ao]s?|prim[aeio]|premier\w*|ersten?|primeir[ao]s?)\b/;
+const RECURS = /\b(?:every|each|intervals?|cada|ogni|tous les|toutes les|chaque|alle)\b/;
+const FIRST = String.raw`\b(?:first|1st|initial|primer[ao]s?|prim[aeio]|premier\w*|ersten?|primeir[ao]s?)\b`;
+const FIRST_TIME = new RegExp(FIRST);
+/** "After the first 50 hours" is running-in, and no interval. */
+const RUNNING_IN = new RegExp(
+  String.raw`\d+ ${FIRST}|${FIRST}(?:(?!${RECURS.source})\D){0,20}\d+|^\w+ \w+ (?:after|despues|dopo|apres|nach|apos)\b`,
+  "g",
+);
+
+export const isFirstTimeOnly = (text: string): boolean => FIRST_TIME.test(fold(text));
 
 const SMALL_NUMBERS = [
   "one un uno um ein",
@@ -32,7 +40,7 @@ const countOf = (word = ""): number =>
 
 /** The hours and months that a text names, if any. */
 export function intervalIn(text: string): Interval | undefined {
-  const folded = fold(text);
+  const folded = fold(text).replace(RUNNING_IN, "");
   const hours = Number(HOURS.exec(folded)?.[1]?.replace(/\D/g, ""));
   const months =
     countOf(MONTHS.exec(folded)?.[1]) ||

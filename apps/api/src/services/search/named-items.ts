@@ -19,15 +19,15 @@ const CATEGORY_CONCEPTS: Record<Item["category"], string[]> = {
 
 const FIT = { named: 2, ofItsKind: 1.4 };
 
-/** The stems of an item's maker and model. */
+/** The words of an item's maker and model, unstemmed, since a name is the same in every language. */
 export const namesOf = ({ maker, model }: Item): string[] =>
   tokensOf(`${maker} ${model}`, "en")
-    .map(({ stem }) => stem)
-    .filter((stem) => stem.length > 1 && !/^\d{1,3}$/.test(stem));
+    .map(({ word }) => word)
+    .filter((word) => word.length > 1 && !/^\d{1,3}$/.test(word));
 
 /** Favours the manuals of an item that the question names by maker, model or kind. */
 export function manualFit(tokens: Token[], items: Item[]): (manual: Manual) => number {
-  const asked = new Set(tokens.flatMap(({ stem, concepts }) => [stem, ...concepts]));
+  const asked = new Set(tokens.flatMap(({ word, stem, concepts }) => [word, stem, ...concepts]));
   const fitOf = (item: Item): number => {
     if (namesOf(item).some((name) => asked.has(name))) return FIT.named;
     return [...CATEGORY_CONCEPTS[item.category], ...terms(item.name, "en")].some((kind) => asked.has(kind))

@@ -1,8 +1,8 @@
 import { codesOf } from "../../lib/manual-text/block-codes";
-import { blockLanguage, codeTerm, type PageContent } from "../../lib/manual-text/postings";
+import { codeTerm, type PageContent } from "../../lib/manual-text/postings";
 import { tokensOf, type Token } from "../../lib/manual-text/terms";
 import { blockText } from "../../lib/page-layout/blocks";
-import type { Clue } from "./question";
+import { wantsCodes, type Clue } from "./question";
 
 export interface Passage {
   /** Its place among the page's blocks. */
@@ -23,6 +23,8 @@ const PHRASE_BONUS = 0.3;
 
 type Claim = { clue: number; worth: number };
 
+const NONE: Claim[] = [];
+
 interface Match {
   worths: number[];
   /** The worth of words that follow each other here as they do in the question. */
@@ -34,19 +36,21 @@ function matcher(clues: Clue[]): (tokens: Token[], codes?: string[]) => Match {
   clues.forEach(({ terms }, clue) =>
     terms.forEach((worth, term) => claims.set(term, [...(claims.get(term) ?? []), { clue, worth }])),
   );
+  const withClaimsOf = (known: Claim[], term: string): Claim[] => claims.get(term)?.concat(known) ?? known;
   return (tokens, codes = []) => {
     const worths = clues.map(() => 0);
     const pairs = clues.map(() => 0);
     let before: Claim[] = [];
-    for (const terms of [...tokens.map(({ stem, concepts }) => [stem, ...concepts]), codes]) {
-      const here = terms.flatMap((term) => claims.get(term) ?? []);
+    const note = (here: Claim[]): void => {
       for (const { clue, worth } of here) {
         worths[clue] = Math.max(worths[clue] ?? 0, worth);
         for (const last of before)
           if (last.clue === clue - 1) pairs[clue] = Math.max(pairs[clue] ?? 0, worth + last.worth);
       }
       before = here;
-    }
+    };
+    for (const { stem, concepts } of tokens) note(concepts.reduce(withClaimsOf, claims.get(stem) ?? NONE));
+    note(codes.reduce(withClaimsOf, NONE));
     return { worths, inOrder: sum(pairs) };
   };
 }
@@ -54,12 +58,12 @@ function matcher(clues: Clue[]): (tokens: Token[], codes?: string[]) => Match {
 /** A page's blocks, best first, by how much of the question each holds together with its heading and neighbours. */
 export function passagesOf({ blocks, language }: PageContent, clues: Clue[]): Passage[] {
   const match = matcher(clues);
-  const wantsCodes = clues.some(({ terms }) => [...terms.keys()].some((term) => term.startsWith(codeTerm(""))));
+  const withCodes = wantsCodes(clues);
   const texts = blocks.map(blockText);
   const matches = blocks.map((block, index) => {
     const text = texts[index] ?? "";
-    const codes = wantsCodes ? codesOf(block).map(codeTerm) : [];
-    return match(tokensOf(text, blockLanguage(text, language)), codes);
+    const codes = withCodes ? codesOf(block).map(codeTerm) : [];
+    return match(tokensOf(text, block.language ?? language), codes);
   });
   const own = matches.map(({ worths }) => worths);
   const headers = new Map<string, number[]>();

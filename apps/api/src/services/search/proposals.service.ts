@@ -3,7 +3,7 @@ import type { Caller } from "../../access";
 import { db } from "../../lib/database";
 import { fold } from "../../lib/manual-text/languages";
 import { requireEquipment } from "../ledger/equipment.service";
-import { faultCodesOn, tasksOn } from "./proposals";
+import { faultCodesOn, tasksOn, type FoundTask } from "./proposals";
 
 import { readPages } from "./reading.service";
 import { manualsIn } from "./shelf";
@@ -11,7 +11,7 @@ import { manualsIn } from "./shelf";
 const MAX_PROPOSALS = 500;
 const PAGES_AT_ONCE = 25;
 /** Only pages that hold one of these are opened. */
-const SIGNS = ["#fault", "#troubleshooting", "#alarm", "#code", "#interval", "#maintenance"];
+const SIGNS = ["#fault", "#troubleshooting", "#alarm", "#code", "#flash", "#interval", "#year", "#month", "#hour"];
 
 /** Lets through each key once, and none of `known`. */
 function firstSeen(known: string[]): (key: string) => boolean {
@@ -34,15 +34,18 @@ export async function listProposals(caller: Caller, { id }: RouteInput<"listProp
           places.has(place) && (!language || facts.language === language) && !facts.traits.includes("contents"),
       )
       .map(({ page }) => page);
+    const tasks: (FoundTask & { page: number })[] = [];
     while (pages.length) {
       for (const content of await readPages(documentId, pages.splice(0, PAGES_AT_ONCE))) {
         const source = { documentId, page: content.page };
         for (const code of faultCodesOn(content))
           if (isNewCode(normalizeFaultCode(code.code))) proposals.faultCodes.push({ ...code, ...source });
-        for (const task of tasksOn(content))
-          if (isNewTask(fold(task.title))) proposals.tasks.push({ ...task, ...source });
+        tasks.push(...tasksOn(content).map((task) => ({ ...task, page: content.page })));
       }
     }
+    const hasSchedule = tasks.filter(({ tabled }) => tabled).length > 2;
+    for (const { tabled, ...task } of tasks)
+      if ((tabled || !hasSchedule) && isNewTask(fold(task.title))) proposals.tasks.push({ ...task, documentId });
   }
   return { faultCodes: proposals.faultCodes.slice(0, MAX_PROPOSALS), tasks: proposals.tasks.slice(0, MAX_PROPOSALS) };
 }

@@ -38,6 +38,9 @@ const WEIGHT = { word: 1, code: 3, name: 0.3, piece: 0.3, vague: 0.3 };
 /** In text that is not a fault-code field, `L100` or `M8` is more likely a model or a bolt. */
 const SURELY_A_CODE = /^(?![a-df-z][a-z]{0,2}\d{1,3}$)/;
 
+export const wantsCodes = (clues: Clue[]): boolean =>
+  clues.some(({ terms }) => [...terms.keys()].some((term) => term.startsWith(codeTerm(""))));
+
 const isHeld = (manuals: Manual[], term: string): boolean => manuals.some(({ postings }) => postings.of(term).length);
 
 /** BM25's inverse document frequency, among the pages in the language that each manual is read in. */
@@ -109,7 +112,7 @@ export function understand({ text, faultCode, language }: Asked, manuals: Manual
     const whole = tokens.find(
       (other) => other.word !== token.word && other.start <= token.start && other.end >= token.end,
     );
-    const isName = [token, whole].some((other) => other && names.has(other.stem) && !other.concepts.length);
+    const isName = [token, whole].some((other) => other && names.has(other.word) && !other.concepts.length);
     const isVague = VAGUE_WORDS.has(token.word) && !token.concepts.length;
     const weight =
       (isName ? WEIGHT.name : isVague ? WEIGHT.vague : WEIGHT.word) *

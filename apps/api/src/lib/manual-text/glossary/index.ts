@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language } from "@ledger/shared";
 import type { TextLanguage } from "../languages";
 import { stem } from "../stem";
-import { wordsOf } from "../words";
+import { CHAIN, wordsIn } from "../words";
 import { ACTIONS } from "./actions";
 import { DOMESTIC } from "./domestic";
 import { ELECTRICS } from "./electrics";
@@ -10,7 +10,7 @@ import { MEASURES } from "./measures";
 import { SUBJECTS } from "./subjects";
 import { SYMPTOMS } from "./symptoms";
 
-interface Phrase {
+export interface Phrase {
   stems: string[];
   concept: string;
 }
@@ -34,7 +34,9 @@ function phrasesOf(language: Language): Map<string, Phrase[]> {
   for (const entry of GLOSSARY) {
     const concept = conceptOf(entry);
     for (const phrase of entry[LANGUAGES.indexOf(language)] ?? []) {
-      const stems = wordsOf(phrase, language).map(({ word }) => stem(word, language));
+      const stems = (phrase.match(CHAIN) ?? [])
+        .flatMap((chain) => wordsIn(chain, language))
+        .map(({ word }) => stem(word, language));
       const known = byFirstStem.get(stems[0] ?? "") ?? [];
       const isRepeat = known.some((other) => other.concept === concept && other.stems.join() === stems.join());
       if (stems[0] && !isRepeat) byFirstStem.set(stems[0], [...known, { stems, concept }]);
