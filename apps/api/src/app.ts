@@ -7,6 +7,7 @@ import { answerWithFailure } from "./middlewares/errors";
 import { limitRate, requireDiskSpace } from "./middlewares/limits";
 import { logRequest } from "./middlewares/request-log";
 import { refusePlainHttp, securityHeaders } from "./middlewares/security";
+import { showExpiredPage, technicianPageRouter } from "./pages/technician";
 import { webAppRouter } from "./pages/web-app";
 import { apiRouter } from "./routes";
 
@@ -23,7 +24,9 @@ export function createApp(): Express {
   app.use("/app", compression());
   app.use(webAppRouter());
   app.use(express.json({ limit: MAX_JSON_BODY }));
+  app.use(technicianPageRouter());
   app.use(apiRouter());
+  app.use("/t", showExpiredPage);
   app.use(() => {
     throw notFound();
   });

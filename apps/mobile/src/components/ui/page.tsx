@@ -11,7 +11,7 @@ interface Refreshable {
   onRefresh?(): Promise<unknown>;
 }
 
-function usePullToRefresh(onRefresh: Refreshable["onRefresh"]): ReactElement<RefreshControlProps> | undefined {
+export function usePullToRefresh(onRefresh: Refreshable["onRefresh"]): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const vessel = useContext(VesselContext);
   const [refreshing, setRefreshing] = useState(false);
