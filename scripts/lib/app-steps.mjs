@@ -1,3 +1,4 @@
+import { copyFile } from "node:fs/promises";
 import { run } from "./run.mjs";
 import { whenStale } from "./stale.mjs";
 
@@ -11,5 +12,11 @@ const inputs = [
 export const buildWebApp = () =>
   whenStale(
     { name: "web", label: "Building the web app (about a minute)", inputs, output: `${APP}/dist/index.html` },
-    () => run("expo export --platform web --output-dir dist", { cwd: APP, quiet: true }),
+    async () => {
+      await run("expo export --platform web --output-dir dist", { cwd: APP, quiet: true });
+      await copyFile(
+        new URL(import.meta.resolve("zxing-wasm/reader/zxing_reader.wasm")),
+        `${APP}/dist/zxing_reader.wasm`,
+      );
+    },
   );

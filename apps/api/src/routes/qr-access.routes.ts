@@ -10,5 +10,6 @@ export const qrAccessHandlers: Handlers<typeof qrAccessRoutes> = {
   listQrAccess,
   revokeQrAccess,
   getTechnicianView: (_visitor, { token }) => technicianView(token),
-  getTechnicianFile: async (_visitor, { token, id }, exchange) => sendFile(exchange, await technicianFile(token, id)),
+  getTechnicianFile: async (_visitor, { token, id }, exchange) =>
+    sendFile(exchange, await technicianFile(token, id), "no-store"),
 };

@@ -14,12 +14,13 @@ export interface StoredFile {
 export async function sendFile(
   { request, response }: Exchange,
   { fileKey, mimeType, name }: StoredFile,
+  cacheControl = "private, no-cache",
 ): Promise<void> {
   const size = await fileStore().size(fileKey);
   const etag = `"${sha256(fileKey).slice(0, 32)}"`;
   const asked = (request.get("if-range") ?? etag) === etag ? request.range(size, { combine: true }) : undefined;
   const range = Array.isArray(asked) && asked.type === "bytes" && asked.length === 1 ? asked[0] : undefined;
-  response.set({ ETag: etag, "Accept-Ranges": "bytes", "Cache-Control": "private, no-cache" });
+  response.set({ ETag: etag, "Accept-Ranges": "bytes", "Cache-Control": cacheControl });
   if (request.get("if-none-match") === etag) return void response.status(304).end();
   if (asked === -1) return void response.status(416).set("Content-Range", `bytes */${size}`).end();
 

@@ -29,13 +29,8 @@ export function SubmitButton<Values extends FieldValues, Parsed>({
   );
 }
 
-/** A screen that is one form. It asks before typed text is left behind. */
-export function FormPage<Values extends FieldValues, Parsed>({
-  form,
-  submitLabel,
-  onSubmit,
-  ...frame
-}: Submitting<Values, Parsed> & Omit<FrameProps, "footer">) {
+/** Asks before the screen is left with typed text in this form. */
+export function useLeaveGuard<Values extends FieldValues, Parsed>(form: SchemaForm<Values, Parsed>): void {
   const t = useWords();
   const go = useGo();
   const { isDirty } = useFormState({ control: form.control });
@@ -48,6 +43,16 @@ export function FormPage<Values extends FieldValues, Parsed>({
     };
     if (form.isSaving() || (await ask(question))) go.dispatch(data.action);
   });
+}
+
+/** A screen that is one form. */
+export function FormPage<Values extends FieldValues, Parsed>({
+  form,
+  submitLabel,
+  onSubmit,
+  ...frame
+}: Submitting<Values, Parsed> & Omit<FrameProps, "footer">) {
+  useLeaveGuard(form);
   return (
     <FormProvider {...form}>
       <Page {...frame} footer={<SubmitButton form={form} submitLabel={submitLabel} onSubmit={onSubmit} />} />

@@ -1,4 +1,4 @@
 export { FormCheck, FormChoice, FormDate, FormText } from "./fields";
 export { FormNumber } from "./form-number";
-export { FormPage, FormSheet, SubmitButton } from "./form-page";
+export { FormPage, FormSheet, SubmitButton, useLeaveGuard } from "./form-page";
 export { useSchemaForm, type SchemaForm } from "./use-schema-form";

@@ -1,7 +1,6 @@
 import { noteFields, type ServiceRecord } from "@ledger/shared";
 import { FormProvider } from "react-hook-form";
-import { FormText, SubmitButton, useSchemaForm } from "@/components/form";
-import { useLeaveGuard } from "@/components/form/form-page";
+import { FormText, SubmitButton, useLeaveGuard, useSchemaForm } from "@/components/form";
 import { Fact, Panel } from "@/components/ui";
 import { useWords } from "@/i18n";
 import { useFormats } from "@/i18n/use-formats";

@@ -20,7 +20,13 @@ export function QrCodeScreen() {
   return (
     <Page title={t("qr.title")} onRefresh={codes.refetch}>
       <Loaded query={codes}>
-        {() => (code && qrState(code) === "live" ? <LiveCode code={code} /> : <Blank icon="qr-code-outline" message={t("qr.dead")} />)}
+        {() =>
+          code && qrState(code) === "live" ? (
+            <LiveCode code={code} />
+          ) : (
+            <Blank icon="qr-code-outline" message={t("qr.dead")} />
+          )
+        }
       </Loaded>
     </Page>
   );
@@ -31,7 +37,7 @@ function LiveCode({ code }: { code: QrAccess }) {
   const go = useGo();
   const language = useLanguage();
   const vessel = useVessel();
-  const local = useServerStatus()?.linksAreLocal;
+  const local = useServerStatus()?.localLinks;
   const placard = useRef<Svg>(null);
 
   async function withPng(send: (base64: string) => Promise<unknown>): Promise<void> {
@@ -45,7 +51,8 @@ function LiveCode({ code }: { code: QrAccess }) {
   }
 
   async function revoke(): Promise<void> {
-    if (!(await ask({ title: t("qr.revokeTitle"), body: t("qr.revokeBody"), yes: t("qr.revoke"), danger: true }))) return;
+    if (!(await ask({ title: t("qr.revokeTitle"), body: t("qr.revokeBody"), yes: t("qr.revoke"), danger: true })))
+      return;
     keepQrCode(await callApi("revokeQrAccess", { id: code.id }));
     go.goBack();
   }
@@ -55,8 +62,12 @@ function LiveCode({ code }: { code: QrAccess }) {
       {local && <Notice tone="warning" message={t("common.localLinks")} />}
       <Placard ref={placard} code={code} />
       <Line>
-        <Button grow icon="print-outline" label={t("qr.print")} onPress={() => withPng((png) => printHtml(placardPage(language, vessel.name, png)))} />
-        <Button grow icon="share-outline" label={t("qr.sharePng")} onPress={() => withPng((png) => sharePng(png, `QR ${vessel.name}.png`))} />
+        <Button
+          grow
+          icon="print-outline"
+          label={t("qr.print")}
+          onPress={() => withPng((png) => printHtml(placardPage(language, vessel.name, png)))}
+        />
       </Line>
       <Button look="secondary" icon="link-outline" label={t("qr.copy")} onPress={copy} />
       <Button look="danger" label={t("qr.revoke")} onPress={revoke} />
