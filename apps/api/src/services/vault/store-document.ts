@@ -3,6 +3,7 @@ import { db, transaction } from "../../lib/database";
 import { fileStore } from "../../lib/file-store";
 import { streamOf, type IncomingFile } from "../../lib/incoming-files";
 import { keepFile, withNewFile } from "../files.service";
+import { startReading } from "../search";
 import { images, unlessRefused } from "./images";
 import { judgeFile, survey } from "./judge-file";
 import { presentDocument } from "./synced-rows";
@@ -50,7 +51,7 @@ export async function storeDocument<Reply = VaultDocument>(
     return finish(async () => {
       await keepFile(fileKey);
       const data = { ...fields, title: title || titleFrom(file.name), fileKey, mimeType, sizeBytes, sha256 };
-      return presentDocument(await db().document.create({ data }));
+      return presentDocument(await startReading(await db().document.create({ data })));
     });
   });
 }
