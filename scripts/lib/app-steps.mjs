@@ -1,6 +1,7 @@
 import { copyFile } from "node:fs/promises";
 import { run } from "./run.mjs";
 import { whenStale } from "./stale.mjs";
+import { buildViewer } from "./viewer-step.mjs";
 
 const APP = "apps/mobile";
 const inputs = [
@@ -9,8 +10,9 @@ const inputs = [
   ...["src", "assets", "public", "index.ts", "app.json"].map((path) => `${APP}/${path}`),
 ];
 
-export const buildWebApp = () =>
-  whenStale(
+export async function buildWebApp() {
+  await buildViewer();
+  await whenStale(
     { name: "web", label: "Building the web app (about a minute)", inputs, output: `${APP}/dist/index.html` },
     async () => {
       await run("expo export --platform web --output-dir dist", { cwd: APP, quiet: true });
@@ -20,3 +22,4 @@ export const buildWebApp = () =>
       );
     },
   );
+}

@@ -32,3 +32,5 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key) => void secrets.delete(checked(key)),
   };
 });
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+jest.mock("../src/features/documents/generated/viewer.html", () => 1, { virtual: true });

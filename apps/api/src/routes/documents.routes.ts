@@ -8,6 +8,8 @@ import {
   listDocuments,
   updateDocument,
 } from "../services/vault/document.service";
+import { copyDocument, suggestDocumentLinks } from "../services/vault/linking.service";
+import { getDocumentThumbnail } from "../services/vault/thumbnail.service";
 import { THUMBNAIL_EDGE } from "../services/vault/images";
 import { createPhoto, loadPhoto, requirePhoto } from "../services/vault/photo.service";
 import type { Handlers } from "./bind";
@@ -20,6 +22,10 @@ export const documentHandlers: Handlers<typeof documentRoutes> = {
   getDocument,
   listDocuments,
   updateDocument,
+  copyDocument,
+  suggestDocumentLinks,
+  getDocumentThumbnail: async (caller, input, { response }) =>
+    void response.type(JPEG).send(await getDocumentThumbnail(caller, input)),
   createDocument: (caller, accept, exchange) =>
     withUpload(exchange, ({ fields, file, fileHash }) => createDocument(caller, accept(fields, fileHash), file)),
   getDocumentFile: async (caller, input, exchange) => sendFile(exchange, await getDocumentFile(caller, input)),

@@ -8,6 +8,7 @@ export * from "./equipment-label";
 export * from "./fault-code-forms";
 export * from "./field-merge";
 export * from "./hour-meter";
+export * from "./items-named";
 export * from "./last-done";
 export * from "./mentions";
 export * from "./order-merge";

@@ -1,6 +1,7 @@
 import {
   documentFileName,
   PAPERWORK_KINDS,
+  recordIsLocked,
   roleMay,
   type Capability,
   type Page,
@@ -9,13 +10,13 @@ import {
 } from "@ledger/shared";
 import { requireAll, requireRow, requireVessel, type Caller } from "../../access";
 import { ApiError } from "../../lib/api-error";
-import { DAY, fromNow } from "../../lib/clock";
 import { db } from "../../lib/database";
 import type { IncomingFile } from "../../lib/incoming-files";
 import { commit, stopIfRepeat } from "../commit.service";
 import { discardFile } from "../files.service";
 import { requireEquipmentAboard } from "../ledger/equipment.service";
 import { pageById } from "../paging";
+import { startReading } from "../search";
 import { storeDocument } from "./store-document";
 import { presentDocument } from "./synced-rows";
 
@@ -26,7 +27,11 @@ export const requireDocument = (caller: Caller, id: string, capability: Capabili
 export const requireDocumentsAboard = (vesselId: string, documentIds: string[] | undefined): Promise<void> =>
   requireAll(documentIds, (ids) => db().document.count({ where: { vesselId, id: { in: ids } } }));
 
-export async function refuseTwinOf({ id, vesselId, sha256 }: VaultDocument): Promise<void> {
+export async function refuseTwinOf({
+  id,
+  vesselId,
+  sha256,
+}: Pick<VaultDocument, "id" | "vesselId" | "sha256">): Promise<void> {
   const twin = await db().document.findFirst({ where: { vesselId, sha256, id: { not: id } } });
   if (!twin) return;
   throw new ApiError(409, "duplicate", "vault.duplicate", {
@@ -89,7 +94,7 @@ export async function updateDocument(
   // A link to an item deleted since must not block the edit.
   const added = data.equipmentIds?.filter((equipmentId) => !row.equipmentIds.includes(equipmentId));
   await requireEquipmentAboard(row.vesselId, added);
-  return presentDocument(await db().document.update({ where: { id }, data }));
+  return presentDocument(await startReading(await db().document.update({ where: { id }, data })));
 }
 
 export async function deleteDocument(
@@ -97,11 +102,15 @@ export async function deleteDocument(
   { id }: RouteInput<"deleteDocument">,
 ): Promise<Record<string, never>> {
   const { row, grant } = await requireDocument(caller, id, "editLedger");
-  const onLockedRecords = await db().serviceRecord.count({
-    where: { vesselId: row.vesselId, deletedAt: null, documentIds: { has: id }, createdAt: { lte: fromNow(-DAY) } },
-  });
-  if (onLockedRecords && !roleMay(grant.role, "deleteRecord")) {
+  const records = await db().serviceRecord.findMany({ where: { vesselId: row.vesselId, documentIds: { has: id } } });
+  const open = records.filter(({ createdAt }) => !recordIsLocked(createdAt, new Date()));
+  if (open.length < records.length && !roleMay(grant.role, "deleteRecord")) {
     throw new ApiError(403, "forbidden", "vault.onLockedRecord");
+  }
+  // A locked record keeps the id, which is how it shows that a document was deleted.
+  for (const record of open) {
+    const documentIds = record.documentIds.filter((other) => other !== id);
+    await db().serviceRecord.update({ where: { id: record.id }, data: { documentIds } });
   }
   await db().document.delete({ where: { id } });
   await discardFile(row.fileKey);
