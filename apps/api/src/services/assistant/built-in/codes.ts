@@ -39,7 +39,10 @@ function topicsFor({ language }: Context, { typed, normal }: Code, pages: Manual
   const topics = pages.flatMap(topicsOf);
   const printed = topics.filter(({ codes }) => normal && codes.includes(normal));
   if (printed.length || (normal && /\d/.test(normal))) {
-    return printed.filter(({ page }) => page.language === printed[0]?.page.language);
+    // A passage that defines the code comes before a table that only lists it beside a symptom.
+    return printed
+      .filter(({ page }) => page.language === printed[0]?.page.language)
+      .sort((a, b) => Number(!!a.items[0]?.cause) - Number(!!b.items[0]?.cause));
   }
   // Two or three letters are a code only in capitals: HE is not "he".
   if (normal && normal.length < 4)

@@ -4,7 +4,7 @@ import { findPages, type ManualPage } from "../manual/pages";
 import { subjectOf, type Subject } from "../manual/subject";
 import type { Question } from "../manual/values";
 import { itemsNamedIn, ownWordsOf } from "./items";
-import { isAskingWord, readMessage } from "./read-message";
+import { isAskingWord, readMessage, verdictsIn } from "./read-message";
 
 /** The top pages for what the crew wrote. For the whole vessel, only the manuals of the items that it names, if any. */
 export function pagesFor(
@@ -38,14 +38,19 @@ export function subjectFor(
 
 const ASKING_TERMS = ["#part-number", "#spare", "#specification"];
 
+/** Figures and units pick a variant later; what state a part is in does not say which part it is. */
+const isAside = (word: string): boolean => /\d|^.$|^(?:volts?|vdc|vac|not)$/.test(word) || verdictsIn(word).length > 0;
+
 export function questionFor(context: Context, text: string, pages: ManualPage[]): Question {
   const telling = (subject: Subject): Subject =>
-    subject.filter(({ terms }) => !terms.some((term) => ASKING_TERMS.includes(term)));
+    subject.filter(({ terms }) => !ASKING_TERMS.some((term) => terms.has(term)));
   return {
     text,
     model: context.item?.model ?? "",
-    subject: telling(subjectFor(context, text, pages)),
-    thing: telling(subjectFor(context, text, pages, (word) => readMessage(word).quantities.length > 0)),
+    subject: telling(subjectFor(context, text, pages, isAside)),
+    thing: telling(
+      subjectFor(context, text, pages, (word) => isAside(word) || readMessage(word).quantities.length > 0),
+    ),
     quantities: readMessage(text).quantities,
   };
 }

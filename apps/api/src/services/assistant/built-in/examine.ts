@@ -19,7 +19,9 @@ const LEAST_TOPIC_FIT = 0.2;
 /** How much of a symptom running text must hold to be worth quoting. */
 const LEAST_PASSAGE_COVERAGE = 0.33;
 /** A playbook's title restates a symptom in the words that manuals use, but says less than the crew did. */
-const RESTATED = 0.75;
+const RESTATED = 0.55;
+const SEARCH_SAY = 0.25;
+const MAX_SYMPTOM_LENGTH = 200;
 const MAX_ITEM_OPTIONS = 12;
 
 export const situationOf = ({ item }: Context, symptom: string): Situation => ({
@@ -37,10 +39,20 @@ export function faultTopics(context: Context, text: string, pages: ManualPage[],
   const restated = playbook && subjectFor(context, playbook.title[context.language], pages);
   const scored = pages
     .flatMap(topicsOf)
-    .filter(({ isFaultFinding, items, title }) => isFaultFinding && title && items.length)
+    .filter(
+      ({ isFaultFinding, items, title }) =>
+        isFaultFinding && title && title.length < MAX_SYMPTOM_LENGTH && items.length,
+    )
     .map((topic) => {
       const [said, meant] = [topicFit(topic, subject), restated ? topicFit(topic, restated) * RESTATED : 0];
-      return { topic, score: withStanding(Math.max(said, meant) + Math.min(said, meant) / 3, topic.page) };
+      const { hit } = topic.page;
+      const searchAgrees = topic.blocks.includes(hit.blocks[0] ?? -1) ? hit.coverage * SEARCH_SAY : 0;
+      // A code's row is for those who see that code.
+      const share = topic.codes.length && !topic.items.some(({ cause }) => cause) ? 0.6 : 1;
+      return {
+        topic,
+        score: share * withStanding(Math.max(said, meant) + Math.min(said, meant) / 3 + searchAgrees, topic.page),
+      };
     })
     .filter(({ score }) => score >= LEAST_TOPIC_FIT);
   return leaders(scored, 0.85).map(({ topic }) => topic);
@@ -127,7 +139,12 @@ export function examine(context: Context, progress: Progress, { text, codes, ite
   const describesSymptom = !codes.length || (playbook !== null && !ofCodes.length);
   const [topic, ...alike] = describesSymptom ? faultTopics(context, `${text} ${meanings}`, pages, playbook) : [];
   const followed = topic
-    ? [topic, ...alike.filter(({ page }) => page.language === topic.page.language).slice(0, 1)]
+    ? [
+        topic,
+        ...alike
+          .filter(({ page, title }) => page.language === topic.page.language && title !== topic.title)
+          .slice(0, 1),
+      ]
     : [];
   const fromManual = [...ofCodes, ...followed.flatMap((one) => manualLeads(one))];
 
@@ -150,7 +167,7 @@ export function examine(context: Context, progress: Progress, { text, codes, ite
       text: clip(title),
       source: page.source,
     })),
-    ...(codes.length
+    ...(codes.some(({ normal }) => normal) || meanings
       ? []
       : passages(
           context,
@@ -158,5 +175,5 @@ export function examine(context: Context, progress: Progress, { text, codes, ite
           followed.map(({ page }) => page),
         )),
   ];
-  return { blocks, hasUnknownCode: explained.length > 0 && !meanings };
+  return { blocks, hasUnknownCode: codes.some(({ normal }) => normal) && !meanings };
 }

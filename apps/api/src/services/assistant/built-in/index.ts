@@ -17,6 +17,8 @@ import { readMessage, type Reading } from "./read-message";
 import { recordAnswers, type Recorded } from "./record-answers";
 import { nextMove, playbookOf, showConclusion, showStep } from "./walk";
 
+const WORDS_IN_A_NAME = 8;
+
 /** What a message has brought to light, before anything is proposed. */
 export interface Understanding extends Recorded {
   /** Notices, code meanings and quotations. */
@@ -48,18 +50,22 @@ function lookUp(
 ): Lookup | null {
   const { wantsPart, asks, quantities, soundsLikeTrouble } = reading;
   const isTrouble = soundsLikeTrouble || playbookFor(context, text) !== null;
-  if (wantsPart && !(quantities.length && asks)) {
+  if (wantsPart) return lookUpPart(context, text, pages);
+  if (reading.needsSomething && !(asks && quantities.length)) {
     const listed = lookUpPart(context, text, pages);
-    if (listed.parts.length || !isTrouble || progress.symptom) return listed;
+    if (listed.parts.length || !(asks || isTrouble || quantities.length)) return listed;
   }
-  if (asks && (quantities.length || !isTrouble || progress.symptom)) {
-    const listed = quantities.length || !reading.asksWhich ? null : lookUpPart(context, text, pages);
-    return listed?.parts.length ? listed : lookUpAnswer(context, text, pages);
-  }
+  if (asks && (quantities.length || !isTrouble || progress.symptom)) return lookUpAnswer(context, text, pages);
   if (isTrouble || progress.symptom) return null;
   if (quantities.length && !faultTopics(context, text, pages, null).length) return lookUpAnswer(context, text, pages);
   // A part's bare name asks for it.
-  const listed = lookUpPart(context, text, pages, "exactly");
+  const isShort = text.split(/\s+/).length <= WORDS_IN_A_NAME;
+  const listed = lookUpPart(
+    context,
+    text,
+    pages,
+    isShort && !faultTopics(context, text, pages, null).length ? "loosely" : "exactly",
+  );
   return listed.parts.length ? listed : quantities.length ? lookUpAnswer(context, text, pages) : null;
 }
 
@@ -79,11 +85,7 @@ async function takeInWords(
 
   const candidates = itemsNamedIn(context, text);
   const item = candidates.length === 1 ? candidates[0] : undefined;
-  const restated =
-    codes.length || reading.asks || reading.wantsPart
-      ? ""
-      : (playbookFor(context, text)?.title[context.language] ?? "");
-  const pages = await pagesFor(context, `${text}\n${restated}`, codes.map(({ typed }) => typed).join(", "), candidates);
+  const pages = await pagesFor(context, text, codes.map(({ typed }) => typed).join(", "), candidates);
   const lookup = codes.length ? null : lookUp(context, progress, text, reading, pages);
   if (lookup) {
     progress.question = text;

@@ -44,6 +44,10 @@ export function ownWordsOf(context: Context, text: string): (word: string, wordT
   const pieces = new Set(modelMarks.flatMap((mark) => [mark, ...(mark.match(/\d+|\p{L}+/gu) ?? [])]));
   return (word, wordTerms) => {
     const said = wordTerms.filter((term) => term.startsWith("#"));
-    return words.has(word) || pieces.has(word) || (said.length > 0 && said.every((term) => concepts.has(term)));
+    return (
+      words.has(word) ||
+      pieces.has(word) ||
+      (said.some((term) => concepts.has(term)) && !said.some((term) => term.includes("-") && !concepts.has(term)))
+    );
   };
 }

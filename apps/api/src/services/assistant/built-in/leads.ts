@@ -17,12 +17,15 @@ const FOR_SPECIALIST =
 const WARNING =
   /^(?:do not|don't|never|note|nb|caution|warning|should not|n[e'’] ?\w+ (?:pas|jamais)|non |no |nie(?:mals)? |não |\(?\*)/i;
 
+const INSTRUCTION =
+  /^\W*(?:check|inspect|verify|make sure|ensure|comprueb|compruebe|controlla|verifi|v[ée]rifie|prüfen)/i;
+
 export const leadId = (kind: string, words: string): string => `${kind}.${sha256(words.toLowerCase()).slice(0, 12)}`;
 
 /** A topic's rows as checks. A row with a cause is one check; a remedy alone is one check a sentence. */
 export function manualLeads({ title, items, page: { source } }: Topic, meaning = title): Lead[] {
   const leads = items.flatMap(({ cause, remedy }): Lead[] => {
-    if (cause) {
+    if (cause && !INSTRUCTION.test(cause)) {
       const forSpecialist = FOR_SPECIALIST.test(remedy);
       const text = clip(remedy && !forSpecialist ? `${cause} → ${remedy}` : cause);
       return [
@@ -37,7 +40,7 @@ export function manualLeads({ title, items, page: { source } }: Topic, meaning =
         },
       ];
     }
-    return sentencesOf(remedy)
+    return (cause ? [`${cause.replace(/^\W+/, "")} → ${remedy}`] : sentencesOf(remedy))
       .filter((action) => !WARNING.test(action) && !meaning.includes(action))
       .map((action) => {
         const forSpecialist = FOR_SPECIALIST.test(action);

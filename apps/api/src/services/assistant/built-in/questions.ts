@@ -19,7 +19,7 @@ export interface Lookup {
 const LEAST_LEDGER_FIT = 0.5;
 const MAX_LEDGER_LINES = 3;
 
-const quote = ({ text, source }: Quotation): ReplyBlock => ({ kind: "quote", label: "", text, source });
+const quote = ({ text, source }: Quotation, label = ""): ReplyBlock => ({ kind: "quote", label, text, source });
 
 function bestNamed<Entry>(
   { language }: Context,
@@ -88,12 +88,21 @@ function valuesInLedger(context: Context, { text, thing, quantities }: Question)
 /** A figure or an instruction, from the ledger and the manual. */
 export function lookUpAnswer(context: Context, text: string, pages: ManualPage[]): Lookup {
   const question = questionFor(context, text, pages);
-  const { quotations, variants } = findAnswer(pages, question);
+  const { quotations, variants, isLoose } = findAnswer(pages, question);
   const options = variants.map((label) => ({ id: clip(`${CHOICE.variant}${label}`, 150), label }));
   const whichModel: ReplyBlock[] = options.length
     ? [{ kind: "question", text: context.t("assistant.ask.variant"), options }]
     : [];
-  return { blocks: [...valuesInLedger(context, question), ...quotations.map(quote), ...whichModel], parts: [] };
+  return {
+    blocks: [
+      ...valuesInLedger(context, question),
+      ...quotations.map((quotation, index) =>
+        quote(quotation, isLoose && !index ? context.t("assistant.label.closest") : ""),
+      ),
+      ...whichModel,
+    ],
+    parts: [],
+  };
 }
 
 /** The ledger's own number comes before the manual's, which may have been superseded. */
@@ -111,7 +120,7 @@ export function lookUpPart(context: Context, text: string, pages: ManualPage[], 
         text: partNo ?? "",
         source: source ?? { kind: "ledger" },
       })),
-      ...listed.map(quote),
+      ...listed.map((part) => quote(part)),
       ...differs,
     ],
     parts: kept.length ? kept : listed.map(({ partNo, label, source }) => ({ partNo, desc: label, qty: 1, source })),

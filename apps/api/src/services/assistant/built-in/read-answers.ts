@@ -24,8 +24,8 @@ type Verdict = (typeof ANY_LANGUAGE)[number][0];
 const PATTERNS = ANY_LANGUAGE.map(
   ([verdict, words]) => [verdict, new RegExp(`^(?:${words.replace(/\s*\n\s*/g, "")})\\b`)] as const,
 );
-/** In French it is "if". */
-const SI = /^si\b/;
+/** With more words after it, or in French, it is "if" or "itself". */
+const SI = /^si(?: a)?(?: tod[oa]s?| tutt[oie])?$/;
 /** These also open a sentence that answers nothing ("no water comes out"), so they must stand alone. */
 const ALSO_DENIES = /^(?:no|non|nao|none|it is|it does|aucun)\b/;
 const TO_ALL =
@@ -76,6 +76,7 @@ function byNumber(text: string, steps: AskedStep[], language: Language): Answere
     waiting.push(Number(pieces[at]));
     const after = (pieces[at + 1] ?? "").replace(/^[\s,.:;]+/, "").replace(NUMBER_LEAD, "");
     if (!after.trim()) continue;
+    if (/^[^,.;\n]*\?/.test(after)) continue;
     const clause = after.split(/[,.;:!?\n]| (?:and|y|e|et|und|step|paso|passo|etape|schritt) /)[0] ?? "";
     answers.push(...waiting.flatMap((number) => toAnswer(steps[number - 1], verdictOf(clause, language))));
     waiting = [];

@@ -2,8 +2,9 @@ import { createMentionReader, names, type Clause } from "@ledger/shared";
 import { QUANTITY_WORDS, type Quantity } from "../manual/quantities";
 
 const CUES = {
+  need: "need a, need an, need the, need just, need new, replacement, necesito un*, serve un*, besoin d, brauche ein*, preciso de",
   part: `part number*, part no, part nr, p n, pn, order number, order no, article number, item number, its number, spare*,
-    to order, to buy, replacement, need a, need an, need the, need just, need new, which model, referencia, recambio*,
+    to order, to buy, which model, referencia, recambio*,
     repuesto*, numero de pieza, codigo de pieza, ricambi*, codice articolo, codice pezzo, codice del, codice della,
     codice dell, numero di parte, reference, rechange, numero de piece, commander, teilenummer*, ersatzteil*,
     artikelnummer*, bestellnummer*, bestellen, sobresselente*, numero de peca, numero da peca, encomendar, ordinare`,
@@ -45,11 +46,13 @@ const DENIAL = /\b(?:not|no|non|pas|nicht|kein\w*|n[aã]o)\b|n['’]t\b/i;
 export interface Reading {
   /** It asks for a part or its number. */
   wantsPart: boolean;
+  /** It may be asking for one: "need a new…". */
+  needsSomething: boolean;
   /** The kinds of figure that it names, such as a torque. */
   quantities: Quantity[];
   /** It asks what, which or how, not why. */
   asks: boolean;
-  asksWhich: boolean;
+
   namesComponent: boolean;
   soundsLikeTrouble: boolean;
   /** The crew's own sentence that names a damaged part. */
@@ -70,9 +73,10 @@ export function readMessage(text: string): Reading {
   const finding = text.split(/(?<=[.!?;\n])\s+|,\s/).find((sentence) => readCues(sentence).some(statesFinding));
   return {
     wantsPart: says("part"),
+    needsSomething: says("need") || says("which"),
     quantities: [...new Set(quantities)],
     asks: says("asks") && !says("why"),
-    asksWhich: says("which"),
+
     namesComponent: says("component"),
     soundsLikeTrouble: says("trouble") || says("why") || says("damaged") || DENIAL.test(text),
     finding: finding?.trim() ?? null,
@@ -93,4 +97,4 @@ export function verdictsIn(text: string): { words: string; isFaulty: boolean }[]
 
 /** Whether a word only says what kind of answer is wanted. */
 export const isAskingWord = (word: string): boolean =>
-  readCues(word).some((clause) => names(clause, "part") || names(clause, "asks") || names(clause, "why"));
+  readCues(word).some((clause) => (["part", "need", "asks", "why"] as const).some((cue) => names(clause, cue)));

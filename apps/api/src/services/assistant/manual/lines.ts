@@ -1,11 +1,13 @@
 import { blockText, type Block } from "../../search";
-import { headingAbove, sentencesOf, type ManualPage } from "./pages";
+import { sentencesOf, type ManualPage } from "./pages";
 import { coverage, type Subject } from "./subject";
 
 /** A table row or a sentence: the least that can hold an answer. */
 export interface Line {
   page: ManualPage;
   block: Block;
+  /** The block's place on its page. */
+  index: number;
   text: string;
   /** The names of a row's columns. */
   header: string;
@@ -17,27 +19,40 @@ export interface Line {
 const SHORT_BLOCK = 120;
 
 export function linesOf(page: ManualPage): Line[] {
+  let [heading, tableTop, aboveTable] = ["", "", ""];
   return page.blocks.flatMap((block, index) => {
     const whole = blockText(block);
     const before = page.blocks[index - 1];
-    const lead =
-      before && !(before.kind === "row" && block.kind === "row" && before.cells.filter(Boolean).length > 1)
-        ? blockText(before)
-        : "";
-    const common = { page, block, heading: headingAbove(page.blocks, index) };
-    if (block.kind === "row") return { ...common, text: whole, header: block.header.join(" | "), near: lead };
+    const lead = before ? blockText(before) : "";
+    const common = { page, block, index, heading };
+    if (block.kind === "heading") heading = whole;
+    if (block.kind === "row") {
+      if (before?.kind !== "row") [tableTop, aboveTable] = ["", lead];
+      const header = block.header.join(" | ") || tableTop;
+      // A row with no figure in it names the columns or the rows that follow.
+      if (!/(?<![\p{L}(])\d/u.test(whole)) tableTop = whole;
+      return { ...common, text: whole, header, near: aboveTable };
+    }
     const sentences = whole.length < SHORT_BLOCK ? [whole] : sentencesOf(whole);
     return sentences.map((text) => ({ ...common, text, header: "", near: `${lead}\n${whole}` }));
   });
 }
 
-/** From 0 to 1: how much of the subject a line holds, with what stands around it. */
-export function lineFit({ page: { termsOf }, text, header, near, heading }: Line, subject: Subject): number {
-  return coverage(subject, [termsOf(text), 1], [termsOf(header), 0.9], [termsOf(heading), 0.75], [termsOf(near), 0.6]);
+/** From 0 to 1: how much of the subject a line holds, with what stands around it. `onPage` is the worth of the rest. */
+export function lineFit({ page, text, header, near, heading }: Line, subject: Subject, onPage = 0): number {
+  const { termsOf, allTerms } = page;
+  return coverage(
+    subject,
+    [termsOf(text), 1],
+    [termsOf(header), 0.9],
+    [termsOf(heading), 0.75],
+    [termsOf(near), 0.6],
+    [allTerms, onPage],
+  );
 }
 
 /** Puts the search's own judgement of a page beside the fit of a line on it. */
-export const withStanding = (fit: number, { standing }: ManualPage): number => fit * (0.6 + 0.4 * standing);
+export const withStanding = (fit: number, { standing }: ManualPage): number => fit * (0.45 + 0.55 * standing);
 
 /** The best of some scored things, then those nearly as good. */
 export function leaders<Scored extends { score: number }>(scored: Scored[], share: number): Scored[] {
@@ -46,6 +61,6 @@ export function leaders<Scored extends { score: number }>(scored: Scored[], shar
 }
 
 export function firstOfEach<Item>(items: Item[], keyOf: (item: Item) => unknown): Item[] {
-  const keys = items.map(keyOf);
-  return items.filter((_, index) => keys.indexOf(keys[index]) === index);
+  const seen = new Set<unknown>();
+  return items.filter((item) => !seen.has(keyOf(item)) && seen.add(keyOf(item)));
 }

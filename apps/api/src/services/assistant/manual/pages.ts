@@ -20,6 +20,7 @@ export interface ManualPage {
   standing: number;
   /** The terms of a text on this page, worked out once. */
   termsOf: (text: string) => Set<string>;
+  allTerms: Set<string>;
 }
 
 export interface Shelf {
@@ -50,13 +51,16 @@ export async function findPages(shelf: Shelf, q: string, faultCode?: string): Pr
     );
     for (const hit of own) {
       const { title, page, language, score } = hit;
+      const blocks = contents.find((content) => content.page === page)?.blocks ?? [];
+      const termsOf = termReader(language);
       pages.push({
         source: { kind: "manual", documentId, page, title: title.slice(0, 500) },
         hit,
         language,
-        blocks: contents.find((content) => content.page === page)?.blocks ?? [],
+        blocks,
         standing: score / (hits[0]?.score ?? score),
-        termsOf: termReader(language),
+        termsOf,
+        allTerms: new Set(blocks.flatMap((block) => [...termsOf(blockText(block))])),
       });
     }
   }
@@ -83,8 +87,3 @@ export const sentencesOf = (text: string): string[] =>
     .split(/\n|\s*[•▪■●◦]\s*|(?<=\p{L}{3}[.!?]|\)\.)\s+(?=\p{Lu})|(?:^|\s)\d{1,2}[.)]\s+(?=\p{Lu})/u)
     .map(unbulleted)
     .filter((sentence) => /\p{L}{2}/u.test(sentence));
-
-export const headingAbove = (blocks: Block[], index: number): string => {
-  const heading = blocks.slice(0, index).findLast(({ kind }) => kind === "heading");
-  return heading ? blockText(heading) : "";
-};

@@ -1,6 +1,7 @@
 /** The words that ask for each kind of figure, in the six languages. */
 export const QUANTITY_WORDS = {
-  torque: "torque*, how tight, tighten*, apriete, par de, coppia, serraggio, couple, serrage, *moment, binario, aperto",
+  torque:
+    "torque*, how tight, tighten*, apriete, par de, coppia, serraggio, couple, serrage, *drehmoment, anzugsmoment, binario, aperto",
   volume: `capacity, how much oil, how much coolant, how much fuel, how much diesel, how much water, litre*, liter*, quarts,
     gallons, capacidad*, litro*, cuanto aceite, cuanto refrigerante, capacita, litri, quanto olio, contenance, capacite,
     combien d huile, *menge, fassungsvermogen, passt in, wie viel ol, wieviel ol, quanto oleo`,

@@ -3,8 +3,9 @@ import { blockText, languageOf, tokensOf } from "../../search";
 import type { ManualPage } from "./pages";
 
 interface Notion {
-  /** Any of these says it. */
-  terms: string[];
+  stem: string;
+  /** The terms that say it, each with how surely: a broad synonym counts for less than the word itself. */
+  terms: Map<string, number>;
   weight: number;
 }
 
@@ -12,8 +13,10 @@ interface Notion {
 export type Subject = Notion[];
 
 const MAX_NOTIONS = 40;
-/** A word that neither the glossary nor the pages know is more likely chatter than a missing subject. */
-const STRANGE_WORD = 0.35;
+/** A word that the glossary does not know is more likely chatter than the subject, the more so if no page has it. */
+const WEIGHT = { marine: { present: 1, missing: 0.75 }, ordinary: { present: 0.6, missing: 0.3 } };
+const SHARED_ROOT = 6;
+const SYNONYM = 0.9;
 
 /** Words that are rare on the pages at hand weigh most. Those that `ignore` picks say nothing of the subject. */
 export function subjectOf(
@@ -24,6 +27,7 @@ export function subjectOf(
 ): Subject {
   const blocks = pages.flatMap((page) => page.blocks.map((block) => page.termsOf(blockText(block))));
   const rarity = (count: number): number => Math.log(2 + blocks.length / (count + 2));
+  const vocabulary = [...new Set(blocks.flatMap((found) => [...found]))];
   const pageLanguages = [...new Set(pages.map(({ language }) => language))];
   const notions = new Map<string, Notion>();
   for (const { word, stem, concepts } of tokensOf(text, languageOf(text, reader)).slice(0, MAX_NOTIONS)) {
@@ -33,9 +37,26 @@ export function subjectOf(
         .slice(0, 1)
         .map((token) => token.stem),
     );
-    const terms = [...new Set([stem, ...foreignStems, ...concepts])];
-    const count = blocks.filter((found) => terms.some((term) => found.has(term))).length;
-    notions.set(stem, { terms, weight: rarity(count) * (count || concepts.length ? 1 : STRANGE_WORD) });
+    // Stemmers leave "terminating" and "terminator" apart.
+    const kin =
+      stem.length < SHARED_ROOT
+        ? []
+        : vocabulary.filter(
+            (term) =>
+              term.startsWith(stem.slice(0, Math.max(SHARED_ROOT, stem.length - 1))) && term.length < stem.length + 4,
+          );
+    const counts = [...new Set([stem, ...foreignStems, ...kin, ...concepts])].map((term) => ({
+      term,
+      count: blocks.filter((found) => found.has(term)).length,
+    }));
+    const present = counts.filter(({ count }) => count);
+    const rarest = rarity(present.length ? Math.min(...present.map(({ count }) => count)) : 0);
+    const weight = rarest * WEIGHT[concepts.length ? "marine" : "ordinary"][present.length ? "present" : "missing"];
+    const sureness = counts.map(({ term, count }): [string, number] => [
+      term,
+      term === stem ? 1 : SYNONYM * Math.min(1, rarity(count) / rarest) ** 0.5,
+    ]);
+    notions.set(stem, { stem, terms: new Map(sureness), weight });
   }
   return [...notions.values()];
 }
@@ -48,15 +69,18 @@ export function coverage(subject: Subject, ...fields: Field[]): number {
   let [held, total] = [0, 0];
   for (const { terms, weight } of subject) {
     total += weight;
-    held +=
-      weight * Math.max(0, ...fields.map(([found, worth]) => (terms.some((term) => found.has(term)) ? worth : 0)));
+    let best = 0;
+    for (const [term, sureness] of terms) {
+      for (const [found, worth] of fields) if (found.has(term)) best = Math.max(best, sureness * worth);
+    }
+    held += weight * best;
   }
   return total ? held / total : 0;
 }
 
 /** From 0 to 1: how much of a text is about the subject. "Motor" fits "motor" better than "Motor cover" does. */
 export function focus(subject: Subject, text: string, { language }: ManualPage): number {
-  const wanted = new Set(subject.flatMap(({ terms }) => terms));
+  const wanted = new Set(subject.flatMap(({ terms }) => [...terms.keys()]));
   const words = tokensOf(text, language).filter(({ word }) => /^\p{L}{3}/u.test(word));
   return (
     words.filter(({ stem, concepts }) => wanted.has(stem) || concepts.some((one) => wanted.has(one))).length /

@@ -12,6 +12,8 @@ export interface Topic {
   /** The normal forms of the codes that it is about. */
   codes: string[];
   items: { cause: string; remedy: string }[];
+  /** Its places among the page's blocks. */
+  blocks: number[];
   /** It comes from a table or page of faults, not from running text. */
   isFaultFinding: boolean;
 }
@@ -66,46 +68,59 @@ function readRow(row: Row): RowParts {
   };
 }
 
+/** A table that goes on from the page before has no header, and its first row is easily taken for one. */
+function withHeadersAsRows(blocks: Block[]): [Block, number][] {
+  return blocks.flatMap((block, index): [Block, number][] => {
+    const before = blocks[index - 1];
+    if (block.kind !== "row" || !block.header.at(-1)?.endsWith(".") || REMEDY_COLUMN.test(block.header.join()))
+      return [[block, index]];
+    const isFirst = before?.kind !== "row" || before.header.join() !== block.header.join();
+    return [...(isFirst ? [block.header] : []), block.cells].map((cells) => [
+      { kind: "row", cells, header: [] },
+      index,
+    ]);
+  });
+}
+
 /** A page's faults, in reading order. */
 export function topicsOf(page: ManualPage): Topic[] {
   const onFaultPage = page.hit.traits.includes("troubleshooting");
   const topics: Topic[] = [];
-  let section = "";
-  const open = (title: string, codes: string[], isFaultFinding: boolean): Topic => {
-    const topic = { page, title, section, codes, items: [], isFaultFinding: isFaultFinding || onFaultPage };
+  let heading: Topic | undefined;
+  const open = (title: string, codes: string[], section: string): Topic => {
+    const topic = { page, title, section, codes, items: [], blocks: [], isFaultFinding: onFaultPage };
     topics.push(topic);
     return topic;
   };
-  for (const [index, block] of page.blocks.entries()) {
-    const text = blockText(block);
+  for (const [block, index] of withHeadersAsRows(page.blocks)) {
     const last = topics.at(-1);
     if (block.kind === "row" && new Set(block.cells.filter(Boolean)).size > 1) {
       const { symptom, cause, remedy, codes, isFaultFinding } = readRow(block);
       const sameCode = !codes.length || codes.join() === last?.codes.join();
       const topic =
-        last && sameCode && (!symptom || symptom === last.title) ? last : open(symptom, codes, isFaultFinding);
+        last && sameCode && (!symptom || symptom === last.title) ? last : open(symptom, codes, heading?.title ?? "");
       topic.isFaultFinding ||= isFaultFinding;
+      topic.blocks.push(index);
       if (cause || remedy) topic.items.push({ cause, remedy });
+      // Two columns are a symptom and its remedy, or else a cause and its remedy for the symptom in the heading.
+      if (heading && topic !== heading && !cause && !codes.length) {
+        heading.items.push({ cause: symptom, remedy });
+        heading.blocks.push(index);
+      }
       continue;
     }
-    const line = block.kind === "row" ? (block.cells.find(Boolean) ?? "") : text;
+    const line = block.kind === "row" ? (block.cells.find(Boolean) ?? "") : blockText(block);
     const [code] = codesIn(line).filter(({ start }) => start < 12);
     const next = page.blocks[index + 1];
-    const leadsList =
-      line.length < MAX_TITLE_LENGTH && !/^[•\d-]|[.:]$/.test(line) && next && /^•/.test(blockText(next));
-    const isLabel = REMEDY_COLUMN.test(line) && line.length < 25;
-    if (isLabel && last) continue;
-    if (
-      code ||
-      block.kind === "heading" ||
-      leadsList ||
-      (block.kind === "row" && block.cells[0] && line.length < MAX_TITLE_LENGTH)
-    ) {
-      open(line, code ? [code.normal] : [], false);
-      section = line;
-    } else {
-      (last ?? open("", [], false)).items.push(...sentencesOf(line).map((remedy) => ({ cause: "", remedy })));
+    const isShort = line.length < MAX_TITLE_LENGTH;
+    const leadsList = isShort && !/^[•\d-]|[.:]$/.test(line) && next && blockText(next).startsWith("•");
+    if (last && REMEDY_COLUMN.test(line) && line.length < 25) continue;
+    if (code || block.kind === "heading" || leadsList || (block.kind === "row" && block.cells[0] && isShort)) {
+      heading = open(line, code ? [code.normal] : [], "");
+    } else if (/\p{Ll}/u.test(line)) {
+      last?.items.push(...sentencesOf(line).map((remedy) => ({ cause: "", remedy })));
     }
+    topics.at(-1)?.blocks.push(index);
   }
   return topics;
 }
@@ -120,7 +135,7 @@ export function topicFit(topic: Topic, subject: Subject): number {
     subject,
     [termsOf(topic.title), 1],
     [termsOf(topic.section), 0.6],
-    [termsOf(topicText(topic)), 0.5],
+    [termsOf(topicText(topic)), 0.6 / Math.max(1, topic.items.length / 3) ** 0.5],
   );
   return held * (0.6 + 0.4 * focus(subject, topic.title, topic.page));
 }
