@@ -7,7 +7,7 @@ const ENDINGS: Record<TextLanguage, RegExp> = {
   es: /(?<=.{4})(?:acione?|[ai]miento|ando|iendo|[ai]d[ao]|[aei]r(?:se|l[ao])?|[ae]n)$/,
   it: /(?<=.{4})(?:azion[ei]|[ai]ment[oi]|[ae]ndo|[aiu]t[aeio]|[aei]r(?:e|si)|[ao]no|isce)$/,
   fr: /(?<=.{4})(?:ation|ement|age|ant|ent|ee|e[rz]|ir|(?<=u)x)$/,
-  de: /(?<=.{4})(?:ungen|ung|end|e[mnrt]|(?<=[lr])n|(?<=[^aeiouhs])t)$/,
+  de: /(?<=.{4})(?:ungen|ung|end|e[mnrt]|(?<=[lr])n|(?<=[^aeiouhs])t(?:e[mnrt]?|ung(?:en)?)?)$/,
   pt: /(?<=.{4})(?:acao|acoe|[ai]mento|[aei]ndo|[ai]d[ao]|[aei]r|[ae]m|ou)$/,
   other: /(?<=.{4})en$/,
 };

@@ -32,7 +32,8 @@ function compoundParts(word: string): string[] {
       break;
     }
   }
-  return parts;
+  // One known word with a few letters about it is an inflection, or chance.
+  return parts.length > 1 || stem(word, "de").length - parts.join("").length >= SHORTEST_PART ? parts : [];
 }
 
 function partsOf(chain: string, language: TextLanguage): Part[] {
