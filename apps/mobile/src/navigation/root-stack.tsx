@@ -1,8 +1,11 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect, useMemo } from "react";
+import { useEffect, useState } from "react";
 import { Loading, PageBannerContext } from "@/components/ui";
+import { PasswordOffer } from "@/features/auth";
 import { SyncBanner } from "@/features/offline";
+import { useProfileSync } from "@/features/settings";
+import { LostVessels } from "@/features/vessels";
 import { useWords } from "@/i18n";
 import type { StackParams } from "@/lib/screens";
 import { openAccountData, scopeOf, useAccountData } from "@/services/offline/account-data";
@@ -19,7 +22,8 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 function WhileSignedIn() {
   useBackgroundSync();
-  return null;
+  useProfileSync();
+  return (<><PasswordOffer /><LostVessels /></>);
 }
 
 /** Undefined while a signed-in account's stored data is being opened. */
@@ -33,11 +37,16 @@ function useSignedIn(): boolean | undefined {
 }
 
 export function RootStack() {
+  const signedIn = useSignedIn();
+  const origin = useAccount((account) => account.origin);
+  if (signedIn === undefined) return <Loading />;
+  return <Screens key={`${origin} ${signedIn}`} signedIn={signedIn} />;
+}
+
+function Screens({ signedIn }: { signedIn: boolean }) {
   const t = useWords();
   const theme = useTheme();
-  const signedIn = useSignedIn();
-  const linking = useMemo(() => linksFor(signedIn === true), [signedIn]);
-  if (signedIn === undefined) return <Loading />;
+  const [linking] = useState(() => linksFor(signedIn));
   const screens = allScreens.filter(({ audience }) => audience === "anyone" || (audience === "signedOut") !== signedIn);
   return (
     <NavigationContainer

@@ -4,6 +4,7 @@ import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { defaultOrigin } from "@/lib/default-origin";
 import { secrets } from "@/lib/secrets";
+import { usePreferences } from "./preferences-store";
 
 interface Account {
   /** The server that this device talks to. */
@@ -12,10 +13,14 @@ interface Account {
   user: User | null;
   token: string | null;
   activeVesselId: string | null;
+  /** A link that waits for a sign-in. It is stored, since a magic link comes back in a new tab or a new process. */
+  destination: string | null;
+  /** The user is to be offered a new password. */
+  askPassword: boolean;
 }
 
 export const useAccount = create<Account>()(
-  persist((): Account => ({ origin: defaultOrigin(), user: null, token: null, activeVesselId: null }), {
+  persist((): Account => ({ origin: defaultOrigin(), user: null, token: null, activeVesselId: null, destination: null, askPassword: false }), {
     name: "account",
     storage: createJSONStorage(() => AsyncStorage),
     partialize: ({ token, ...rest }) => rest,
@@ -34,6 +39,7 @@ export async function restoreAccount(): Promise<void> {
 
 export async function rememberSignIn({ token, user }: SignedIn): Promise<void> {
   await secrets.set(tokenKey(), token);
+  usePreferences.setState(({ language, helm }) => ({ language: user.locale ?? language, helm: user.helmTheme || helm }));
   useAccount.setState((before) => ({
     token,
     user,

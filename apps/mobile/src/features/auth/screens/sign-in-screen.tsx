@@ -1,38 +1,34 @@
-import { signInFields, signUpFields } from "@ledger/shared";
 import { useState } from "react";
-import { FormProvider } from "react-hook-form";
-import { FormText, SubmitButton, useSchemaForm } from "@/components/form";
-import { Button, Page, Panel, Text } from "@/components/ui";
+import { Button, Column, Notice } from "@/components/ui";
 import { useWords } from "@/i18n";
-import { callApi } from "@/services/api";
-import { rememberSignIn } from "@/store/account-store";
+import { phoneLink } from "@/lib/phone-link";
+import { useGo } from "@/lib/screens";
+import { HOME_PATH } from "@/lib/start-path";
+import { useAccount } from "@/store/account-store";
+import { AuthForm } from "../components/auth-form";
+import { OpenInApp } from "../components/open-in-app";
+import { ServerPanel } from "../components/server-panel";
+import { WelcomePage } from "../components/welcome-page";
+
+/** The web app always talks to the server that it came from. */
+const canChooseServer = phoneLink === undefined;
 
 export function SignInScreen() {
   const t = useWords();
-  const [isNew, setIsNew] = useState(false);
-  const form = useSchemaForm(isNew ? signUpFields : signInFields, { email: "", password: "" });
-  const title = t(isNew ? "auth.signUp" : "auth.signIn");
+  const go = useGo();
+  const { origin, user, token, destination } = useAccount();
+  const [choosingServer, setChoosingServer] = useState(false);
   return (
-    <Page>
-      <Text variant="title" ink="primary" role="heading">
-        {t("common.appName")}
-      </Text>
-      <FormProvider {...form}>
-        <Panel title={title} icon="log-in-outline">
-          <FormText name="email" label={t("auth.email")} inputMode="email" autoCapitalize="none" autoComplete="email" />
-          <FormText name="password" label={t("auth.password")} secureTextEntry autoCapitalize="none" />
-          <SubmitButton
-            form={form}
-            submitLabel={title}
-            onSubmit={async (fields) => rememberSignIn(await callApi(isNew ? "signUp" : "signIn", fields))}
-          />
-          <Button
-            look="quiet"
-            label={t(isNew ? "auth.haveAccount" : "auth.needAccount")}
-            onPress={() => setIsNew(!isNew)}
-          />
-        </Panel>
-      </FormProvider>
-    </Page>
+    <WelcomePage>
+      {user && !token && <Notice message={t("auth.expired")} />}
+      {choosingServer || !origin ? <ServerPanel onDone={() => setChoosingServer(false)} /> : <AuthForm email={user?.email} />}
+      <Column gap="none">
+        <Button look="quiet" icon="qr-code-outline" label={t("auth.scan")} onPress={() => go.navigate("ScanQr")} />
+        {canChooseServer && origin && !choosingServer ? (
+          <Button look="quiet" icon="server-outline" label={t("auth.server.change", { origin })} onPress={() => setChoosingServer(true)} />
+        ) : null}
+        <OpenInApp path={destination ?? HOME_PATH} />
+      </Column>
+    </WelcomePage>
   );
 }

@@ -1,0 +1,29 @@
+import { Button, Notice } from "@/components/ui";
+import { useWords } from "@/i18n";
+import { useFormats } from "@/i18n/use-formats";
+import { useGo } from "@/lib/screens";
+import { useWorkspaces } from "@/services/api/workspaces";
+import { useAccount } from "@/store/account-store";
+
+/** Says that the account, or this workspace, is going to be purged. */
+export function DeletionNotices({ workspaceId }: { workspaceId?: string }) {
+  const t = useWords();
+  const go = useGo();
+  const { day } = useFormats();
+  const accountPurgeAt = useAccount(({ user }) => user?.purgeAt);
+  const workspace = useWorkspaces().data?.find(({ id }) => id === workspaceId);
+  const message = [
+    workspace?.purgeAt && t("vessels.workspacePurge", { name: workspace.name, date: day(workspace.purgeAt) }),
+    accountPurgeAt && t("vessels.accountPurge", { date: day(accountPurgeAt) }),
+  ]
+    .filter(Boolean)
+    .join(" ");
+  if (!message) return null;
+  return (
+    <Notice tone="danger" icon="trash-outline" message={message}>
+      {accountPurgeAt || workspace?.role === "admin" ? (
+        <Button look="secondary" label={t("vessels.reviewDeletion")} onPress={() => go.navigate("Deletion")} />
+      ) : null}
+    </Notice>
+  );
+}
