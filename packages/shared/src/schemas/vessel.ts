@@ -26,3 +26,15 @@ export const vesselSchema = z.object({
   deletedAt: instant.nullable(),
 });
 export type Vessel = z.infer<typeof vesselSchema>;
+
+export const vesselStandingSchema = z.object({
+  vesselId: id,
+  dueTasks: z.int(),
+  soonTasks: z.int(),
+  openOrders: z.int(),
+  /** Of the open ones. */
+  urgentOrders: z.int(),
+  /** The last reading of the hour meter that has gone longest unread. */
+  oldestReadingAt: instant.nullable(),
+});
+export type VesselStanding = z.infer<typeof vesselStandingSchema>;

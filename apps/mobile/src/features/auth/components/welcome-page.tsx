@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { BrandMark, Column, Page, Text } from "@/components/ui";
+import { Column, Icon, Page, Text } from "@/components/ui";
 import { useWords } from "@/i18n";
 import { radius, space, themedStyles, useTheme } from "@/theme";
 
@@ -17,7 +17,7 @@ export function WelcomePage({ children }: { children: ReactNode }) {
       <Column gap="lg" style={styles.column}>
         <View style={styles.hero}>
           <Column gap="sm" style={styles.words}>
-            <BrandMark size={64} />
+            <Icon name="boat" size={56} ink="onPrimary" />
             <Text variant="title" ink="onPrimary" role="heading" centred>
               {t("common.appName")}
             </Text>

@@ -26,7 +26,11 @@ function DeletionPanel({ kind, name, purgeAt, onRequest, onCancel, children }: P
   const consequences = t(`settings.deleteBody.${kind}`, { days: GRACE_DAYS });
   return (
     <Panel title={name} icon={kind === "account" ? "person-circle-outline" : "business-outline"}>
-      {purgeAt ? <Notice tone="danger" message={t(`vessels.${kind}Purge`, { name, date: day(purgeAt) })} /> : <Text ink="muted">{consequences}</Text>}
+      {purgeAt ? (
+        <Notice tone="danger" message={t(`vessels.${kind}Purge`, { name, date: day(purgeAt) })} />
+      ) : (
+        <Text ink="muted">{consequences}</Text>
+      )}
       {children}
       {purgeAt ? (
         <Button label={t("settings.cancelDeletion")} onPress={onCancel} />
@@ -34,7 +38,13 @@ function DeletionPanel({ kind, name, purgeAt, onRequest, onCancel, children }: P
         <Button look="danger" label={action} onPress={() => setConfirming(true)} />
       )}
       {confirming && (
-        <ConfirmByName action={action} consequences={consequences} name={name} onConfirm={async () => void (await onRequest())} onClose={() => setConfirming(false)} />
+        <ConfirmByName
+          action={action}
+          consequences={consequences}
+          name={name}
+          onConfirm={async () => void (await onRequest())}
+          onClose={() => setConfirming(false)}
+        />
       )}
     </Panel>
   );
@@ -47,9 +57,7 @@ const WorkspaceDeletion = ({ workspace: { id, name, purgeAt } }: { workspace: Wo
     purgeAt={purgeAt}
     onRequest={() => changeFleet(callApi("requestWorkspaceDeletion", { id }))}
     onCancel={() => changeFleet(callApi("cancelWorkspaceDeletion", { id }))}
-  >
-    {/*EXPORT*/}
-  </DeletionPanel>
+  />
 );
 
 const AccountDeletion = ({ user: { email, purgeAt } }: { user: User }) => (
@@ -69,7 +77,11 @@ export function DeletionScreen() {
   return (
     <Page title={t("settings.deletion")} onRefresh={workspaces.refetch}>
       <Loaded query={workspaces}>
-        {(all) => all.filter(({ role }) => role === "admin").map((workspace) => <WorkspaceDeletion key={workspace.id} workspace={workspace} />)}
+        {(all) =>
+          all
+            .filter(({ role }) => role === "admin")
+            .map((workspace) => <WorkspaceDeletion key={workspace.id} workspace={workspace} />)
+        }
       </Loaded>
       {user && <AccountDeletion user={user} />}
     </Page>
