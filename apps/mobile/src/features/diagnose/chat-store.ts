@@ -14,16 +14,24 @@ export interface Outgoing {
   failure?: string;
 }
 
+/** An uploaded photo that no stored message lists yet. */
+export interface HeldPhoto {
+  key: string;
+  chat: string;
+  messageId?: string;
+}
+
 export interface ChatState {
   /** Typed and not sent, by the name of the field. */
   drafts: Record<string, string>;
   /** In the order sent. */
   outbox: Outgoing[];
+  photos: HeldPhoto[];
 }
 
 /** What a restart finds: a reply that was under way has to be asked for again. */
-const asKept = ({ drafts, outbox }: ChatState): ChatState => ({
-  drafts,
+const asKept = ({ outbox, ...rest }: ChatState): ChatState => ({
+  ...rest,
   outbox: outbox
     .filter(({ reply }) => !reply)
     .map(({ request }) => ({ request, blocks: [], failure: say("diagnose.dropped") })),
@@ -40,7 +48,7 @@ function openStore(account: AccountData): StoreApi<ChatState> {
     removeItem: (name) => shelf.remove([name]),
   };
   return createStore(
-    persist((): ChatState => ({ drafts: {}, outbox: [] }), { name: "chats", storage, partialize: asKept }),
+    persist((): ChatState => ({ drafts: {}, outbox: [], photos: [] }), { name: "chats", storage, partialize: asKept }),
   );
 }
 

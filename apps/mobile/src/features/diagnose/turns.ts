@@ -81,8 +81,8 @@ export const answersIn = (turns: Turn[]): Map<string, StepAnswer> =>
   new Map(turns.flatMap(({ answers }) => answers.map(({ stepId, answer }) => [stepId, answer] as const)));
 
 /** A tap shows on its step's card, so it needs no bubble of its own. */
-export const isTap = ({ answers, request, photoKeys }: Turn): boolean =>
-  answers.length === 1 && !photoKeys.length && /^\d+: \D{1,20}$/.test(request.text);
+export const isTap = ({ answers, request }: Turn): boolean =>
+  answers.length === 1 && /^\d+: \D{1,20}$/.test(request.text);
 
 /**
  * Each turn's blocks, less what the chat shows elsewhere: a step stands only where it was last asked, and an

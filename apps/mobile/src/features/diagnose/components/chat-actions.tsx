@@ -1,5 +1,5 @@
 import type { DiagnosticSession } from "@ledger/shared";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { Button, Column, Line, Notice } from "@/components/ui";
 import { useWords } from "@/i18n";
 import { useGo } from "@/lib/screens";
@@ -36,7 +36,6 @@ export function DispatchButton({ chat }: { chat: Chat }) {
   return (
     <Button
       look={isAdvised ? "primary" : "secondary"}
-      icon="build-outline"
       label={t("diagnose.dispatch")}
       onPress={() => go.navigate("Dispatch", { vesselId, sessionId })}
     />
@@ -68,7 +67,7 @@ export function EndingActions({ chat }: { chat: Chat }) {
   );
 }
 
-export function Ended({ session }: { session: DiagnosticSession }) {
+export function Ended({ session, children }: { session: DiagnosticSession; children: ReactNode }) {
   const t = useWords();
   const online = useOnline();
   const { status, resolution, serviceRecordId } = session;
@@ -83,6 +82,7 @@ export function Ended({ session }: { session: DiagnosticSession }) {
       ) : (
         <Notice tone="neutral" message={t("diagnose.closed")} />
       )}
+      {children}
       <Button
         look="quiet"
         icon="refresh"

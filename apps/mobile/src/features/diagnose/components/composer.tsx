@@ -1,7 +1,11 @@
-import { MAX_MESSAGE_LENGTH } from "@ledger/shared";
+import { MAX_MESSAGE_LENGTH, MAX_MESSAGE_PHOTOS } from "@ledger/shared";
+import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { Column, IconButton, Input, Line } from "@/components/ui";
+import { AddPhotoButtons, PhotoStrip } from "@/features/photos";
 import { useWords } from "@/i18n";
+import { newId } from "@/lib/ids";
+import { space } from "@/theme";
 import { useDraft } from "../chat-store";
 import type { Chat } from "../hooks/use-chat";
 import { useTypedEmergencies } from "../hooks/use-typed-emergencies";
@@ -11,16 +15,24 @@ import { SendingNote } from "./sending-note";
 const CHARACTERS_A_LINE = 26;
 const MOST_LINES = 4;
 
-export function Composer({ chat }: { chat: Chat }) {
+/** `children` stand beside the photo buttons. */
+export function Composer({ chat, children }: { chat: Chat; children: ReactNode }) {
   const t = useWords();
   const { height } = useWindowDimensions();
   const [draft, setDraft] = useDraft(chat.session.id);
   const text = draft.trim();
   const emergencies = useTypedEmergencies(text);
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
+  const { photos, session } = chat;
+  const photoCount = photos.unsent.length + photos.uploads.pending.length;
+  // Photos without words join the user's last message, which costs none of the day's messages.
+  const lastOwn = chat.turns.filter(({ isTheirs }) => !isTheirs).at(-1);
+  const isReady = text ? chat.canSend && !isTooLong : photoCount > 0 && lastOwn !== undefined;
 
   function send(): void {
-    chat.send({ text, notEmergency: emergencies.takeDismissal() });
+    if (!text && lastOwn) return void photos.giveTo(session.id, lastOwn.id);
+    const id = newId();
+    chat.send({ id, text, photoKeys: photos.giveTo(session.id, id), notEmergency: emergencies.takeDismissal() });
     setDraft("");
   }
 
@@ -32,6 +44,15 @@ export function Composer({ chat }: { chat: Chat }) {
         </ScrollView>
       )}
       <SendingNote />
+      {photoCount > 0 && (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingTop: space.sm }}>
+          <PhotoStrip photoKeys={photos.unsent} uploads={photos.uploads} onRemove={photos.remove} />
+        </ScrollView>
+      )}
+      <Line gap="xs">
+        <Column grow>{children}</Column>
+        <AddPhotoButtons uploads={photos.uploads} most={MAX_MESSAGE_PHOTOS - photoCount} />
+      </Line>
       <Line gap="xs">
         <Column grow>
           <Input
@@ -44,12 +65,7 @@ export function Composer({ chat }: { chat: Chat }) {
             onChangeText={setDraft}
           />
         </Column>
-        <IconButton
-          icon="send"
-          label={t("diagnose.send")}
-          disabled={!chat.canSend || !text || isTooLong}
-          onPress={send}
-        />
+        <IconButton icon="send" label={t("diagnose.send")} disabled={!isReady} onPress={send} />
       </Line>
     </>
   );

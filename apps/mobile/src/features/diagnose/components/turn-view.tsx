@@ -2,6 +2,7 @@ import { EMERGENCIES, type ReplyBlock } from "@ledger/shared";
 import type { LayoutChangeEvent } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import { Button, Column, Line, Notice, Text } from "@/components/ui";
+import { PhotoStrip } from "@/features/photos";
 import { useWords } from "@/i18n";
 import { radius, space, themedStyles } from "@/theme";
 import { useDraft } from "../chat-store";
@@ -19,6 +20,7 @@ function Unanswered({ turn, chat }: { turn: Turn; chat: Chat }) {
 
   function takeBack(): void {
     if (isTyped) setDraft(`${request.text}\n${draft}`.trim());
+    chat.photos.takeBack(turn.id);
     dropOutgoing(turn.id);
   }
 
@@ -60,7 +62,8 @@ export function TurnView({ turn, blocks, chat, isCurrent, onLayout }: Props) {
   );
   const goOn = (): void => chat.send({ text: t("diagnose.notEmergency"), notEmergency: true });
   const hasBubble = !isTap(turn);
-  if (!hasBubble && !blocks.length && !isLast) return null;
+  const photoKeys = [...new Set([...turn.photoKeys, ...chat.photos.heldFor(turn.id)])];
+  if (!hasBubble && !photoKeys.length && !blocks.length && !isLast) return null;
   return (
     <Column onLayout={onLayout} aria-live={isLast ? "polite" : undefined}>
       {hasBubble && (
@@ -68,6 +71,11 @@ export function TurnView({ turn, blocks, chat, isCurrent, onLayout }: Props) {
           <Text ink="onPrimary" selectable>
             {turn.request.text}
           </Text>
+        </Column>
+      )}
+      {photoKeys.length > 0 && (
+        <Column style={styles.photos}>
+          <PhotoStrip photoKeys={photoKeys} />
         </Column>
       )}
       <EmergencyCard emergencies={emergencies} onDismiss={isLast && chat.canSend ? goOn : undefined} />
@@ -91,6 +99,7 @@ export function TurnView({ turn, blocks, chat, isCurrent, onLayout }: Props) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  photos: { alignSelf: "flex-end", maxWidth: "100%" },
   bubble: {
     alignSelf: "flex-end",
     maxWidth: "86%",

@@ -9,10 +9,12 @@ import { chatStore } from "../chat-store";
 import { dropOutgoing, sendMessage } from "../outbox";
 import { answersIn, toTurns, type Turn } from "../turns";
 import { useAllowance } from "./use-allowance";
+import type { ChatPhotos } from "./use-chat-photos";
 
 export interface Chat {
   session: DiagnosticSession;
   turns: Turn[];
+  photos: ChatPhotos;
   answers: Map<string, StepAnswer>;
   hasEnded: boolean;
   /** Online, open and within today's messages. */
@@ -22,7 +24,7 @@ export interface Chat {
   send(message: Omit<MessageRequest, "sessionId">): void;
 }
 
-export function useChat(session: DiagnosticSession): Chat {
+export function useChat(session: DiagnosticSession, photos: ChatPhotos): Chat {
   const userId = useAccount(({ user }) => user?.id);
   const rows = useRows("messages");
   const outbox = useStore(chatStore(), (state) => state.outbox);
@@ -49,6 +51,7 @@ export function useChat(session: DiagnosticSession): Chat {
   return {
     session,
     turns,
+    photos,
     answers: answersIn(turns),
     hasEnded,
     isReachable,

@@ -1,15 +1,15 @@
 import type { ScreenEntry } from "@/lib/screens";
-import { ChatScreen } from "./chat-screen";
-import { NewDiagnosisScreen } from "./new-diagnosis-screen";
+import { DiagnosisScreen } from "./diagnosis-screen";
 
 declare module "@/lib/screens" {
   interface ScreenParams {
-    NewDiagnosis: { vesselId: string; equipmentId?: string };
+    /** Gains its `sessionId` once started. */
+    NewDiagnosis: { vesselId: string; equipmentId?: string; sessionId?: string };
     Chat: { vesselId: string; sessionId: string };
   }
 }
 
 export const diagnoseScreens: ScreenEntry[] = [
-  { name: "NewDiagnosis", component: NewDiagnosisScreen, path: "vessels/:vesselId/diagnose" },
-  { name: "Chat", component: ChatScreen, path: "vessels/:vesselId/chats/:sessionId" },
+  { name: "NewDiagnosis", component: DiagnosisScreen, path: "vessels/:vesselId/diagnose" },
+  { name: "Chat", component: DiagnosisScreen, path: "vessels/:vesselId/chats/:sessionId" },
 ];

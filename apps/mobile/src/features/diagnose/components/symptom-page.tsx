@@ -1,25 +1,28 @@
-import { describeIssue, sessionFields } from "@ledger/shared";
+import { describeIssue, MAX_MESSAGE_PHOTOS, sessionFields } from "@ledger/shared";
 import { useRef, useState } from "react";
 import { EquipmentPicker } from "@/components/equipment-picker";
-import { Button, Input, Notice, Page } from "@/components/ui";
+import { Button, Captioned, Input, Notice, Page } from "@/components/ui";
+import { PhotoStrip } from "@/features/photos";
 import { useWords } from "@/i18n";
 import { newId } from "@/lib/ids";
-import { useGo, useParams } from "@/lib/screens";
+import { useGo } from "@/lib/screens";
 import { callApi, explain } from "@/services/api";
+import { useVessel } from "@/services/api/vessels";
 import { writeOnline } from "@/services/offline";
 import { useOnline } from "@/store/connection-store";
 import { useDraft } from "../chat-store";
-import { EmergencyCard } from "../components/emergency-card";
-import { SendingNote } from "../components/sending-note";
+import type { ChatPhotos } from "../hooks/use-chat-photos";
 import { useTypedEmergencies } from "../hooks/use-typed-emergencies";
 import { sendMessage } from "../outbox";
 import { openingMessage } from "../turns";
+import { EmergencyCard } from "./emergency-card";
+import { SendingNote } from "./sending-note";
 
-export function NewDiagnosisScreen() {
+export function SymptomPage({ openedFor, photos }: { openedFor?: string; photos: ChatPhotos }) {
   const t = useWords();
   const go = useGo();
   const online = useOnline();
-  const { vesselId, equipmentId: openedFor } = useParams<"NewDiagnosis">();
+  const { id: vesselId } = useVessel();
   const attempt = useRef({ asked: "", id: "" });
   const [equipmentId, setEquipmentId] = useState(openedFor);
   const [symptom, setSymptom] = useDraft(`${vesselId}.symptom`);
@@ -47,11 +50,15 @@ export function NewDiagnosisScreen() {
       const session = await writeOnline(vesselId, () =>
         callApi("createSession", { ...fields.data, id, vesselId }, { idempotencyKey: id }),
       );
-      void sendMessage(vesselId, { ...openingMessage(session), notEmergency: emergencies.takeDismissal() });
+      void sendMessage(vesselId, {
+        ...openingMessage(session),
+        photoKeys: photos.giveTo(id, id),
+        notEmergency: emergencies.takeDismissal(),
+      });
     } catch (error) {
       return setFailure(explain(error));
     }
-    go.replace("Chat", { vesselId, sessionId: id });
+    go.setParams({ sessionId: id });
     setSymptom("");
     setFaultCode("");
   }
@@ -88,6 +95,14 @@ export function NewDiagnosisScreen() {
         value={faultCode}
         onChangeText={setFaultCode}
       />
+      <Captioned label={t("diagnose.photos.label")}>
+        <PhotoStrip
+          photoKeys={photos.unsent}
+          uploads={photos.uploads}
+          onRemove={photos.remove}
+          addUpTo={MAX_MESSAGE_PHOTOS}
+        />
+      </Captioned>
     </Page>
   );
 }
