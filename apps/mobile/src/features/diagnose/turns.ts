@@ -1,6 +1,7 @@
 import {
   detectEmergencies,
   type AnsweredStep,
+  type BlockOf,
   type ChatMessage,
   type DiagnosticSession,
   type ReplyBlock,
@@ -84,23 +85,29 @@ export const answersIn = (turns: Turn[]): Map<string, StepAnswer> =>
 export const isTap = ({ answers, request }: Turn): boolean =>
   answers.length === 1 && /^\d+: \D{1,20}$/.test(request.text);
 
+/** Whether an earlier reply gave the same safety text or notice. */
+export function isRepeat(block: BlockOf<"safety" | "notice">, turns: Turn[]): boolean {
+  const isSame = (other: ReplyBlock): boolean => other.kind === block.kind && other.text === block.text;
+  return turns.find(({ blocks }) => blocks.some(isSame))?.blocks.includes(block) === false;
+}
+
 /**
- * Each turn's blocks, less what the chat shows elsewhere: a step stands only where it was last asked, and an
- * unchanged safety text only where it was first given and on the latest reply.
+ * Each turn's blocks as the chat shows them. A step stands only where it was last asked, a repeated safety text or
+ * notice only on the latest reply, and an offer of manuals after the checks.
  */
-export function withoutRepeats(turns: Turn[]): ReplyBlock[][] {
-  const lastAsked = new Map<string, number>();
-  const firstGiven = new Map<string, number>();
-  turns.forEach(({ blocks }, index) => {
-    for (const block of blocks) {
-      if (block.kind === "step") lastAsked.set(block.id, index);
-      if (block.kind === "safety" && !firstGiven.has(block.text)) firstGiven.set(block.text, index);
-    }
-  });
-  return turns.map(({ blocks }, index) =>
-    blocks.filter((block) => {
-      if (block.kind === "step") return lastAsked.get(block.id) === index;
-      return block.kind !== "safety" || index === turns.length - 1 || firstGiven.get(block.text) === index;
-    }),
+export function blocksToShow(turns: Turn[]): ReplyBlock[][] {
+  const lastAsked = new Map(
+    turns.flatMap(({ blocks }) =>
+      blocks.flatMap((block) => (block.kind === "step" ? [[block.id, block] as const] : [])),
+    ),
   );
+  return turns.map(({ blocks }, index) => [
+    ...blocks.filter((block) => {
+      if (block.kind === "step") return lastAsked.get(block.id) === block;
+      if (block.kind === "safety" || block.kind === "notice")
+        return index === turns.length - 1 || !isRepeat(block, turns);
+      return block.kind !== "offer";
+    }),
+    ...blocks.filter(({ kind }) => kind === "offer"),
+  ]);
 }

@@ -1,9 +1,11 @@
 import type { BlockOf, ReplyBlock } from "@ledger/shared";
-import { Button, Column, Icon, Line, Notice, Text } from "@/components/ui";
+import { Button, Column, Icon, Line, Text } from "@/components/ui";
 import { radius, space, themedStyles } from "@/theme";
 import type { Chat } from "../hooks/use-chat";
+import { isRepeat } from "../turns";
 import { ManualOffer } from "./manual-offer";
 import { OutcomeCard } from "./outcome-card";
+import { SafetyLine } from "./safety-line";
 import { SourceChip } from "./source-chip";
 import { StepCard } from "./step-card";
 
@@ -51,7 +53,7 @@ interface Props {
 export function Block({ block, chat, isCurrent }: Props) {
   switch (block.kind) {
     case "safety":
-      return <Notice tone="warning" icon="shield-checkmark-outline" message={block.text} />;
+      return <SafetyLine text={block.text} isRepeat={isRepeat(block, chat.turns)} />;
     case "notice":
       return (
         <Line top>

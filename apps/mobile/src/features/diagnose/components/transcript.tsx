@@ -3,7 +3,7 @@ import { ScrollView, type LayoutChangeEvent } from "react-native";
 import { pageColumn } from "@/components/ui";
 import { space } from "@/theme";
 import type { Chat } from "../hooks/use-chat";
-import { withoutRepeats } from "../turns";
+import { blocksToShow } from "../turns";
 import { TurnView } from "./turn-view";
 
 const AWAIT_THE_USER = ["step", "outcome", "question", "emergency"];
@@ -13,7 +13,7 @@ export function Transcript({ chat, header, footer }: { chat: Chat; header: React
   const scroll = useRef<ScrollView>(null);
   const scrolledFor = useRef("");
   const { turns } = chat;
-  const blocks = withoutRepeats(turns);
+  const blocks = blocksToShow(turns);
   // A question asked on the side leaves the checks before it open.
   const current = turns.map((turn) => turn.blocks.some(({ kind }) => AWAIT_THE_USER.includes(kind))).lastIndexOf(true);
   const latest = turns.at(-1);

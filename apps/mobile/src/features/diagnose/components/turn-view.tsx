@@ -1,7 +1,7 @@
 import { EMERGENCIES, type ReplyBlock } from "@ledger/shared";
 import type { LayoutChangeEvent } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
-import { Button, Column, Line, Notice, Text } from "@/components/ui";
+import { Button, Column, Line, Notice, Tag, Text } from "@/components/ui";
 import { PhotoStrip } from "@/features/photos";
 import { useWords } from "@/i18n";
 import { radius, space, themedStyles } from "@/theme";
@@ -44,6 +44,26 @@ function Unanswered({ turn, chat }: { turn: Turn; chat: Chat }) {
   );
 }
 
+/** Confirms the last tap, since the next check takes the place of the one answered. */
+function TapEcho({ turn, chat }: { turn: Turn; chat: Chat }) {
+  const t = useWords();
+  const [tapped] = turn.answers;
+  const step = chat.turns
+    .flatMap(({ blocks }) => blocks)
+    .find((block) => block.kind === "step" && block.id === tapped?.stepId);
+  if (!tapped || !step) return null;
+  return (
+    <Line>
+      <Column grow>
+        <Text variant="small" ink="muted" numberOfLines={1}>
+          {step.text}
+        </Text>
+      </Column>
+      <Tag tone="info" label={t(`diagnose.answer.${tapped.answer}`)} />
+    </Line>
+  );
+}
+
 interface Props {
   turn: Turn;
   blocks: ReplyBlock[];
@@ -66,6 +86,7 @@ export function TurnView({ turn, blocks, chat, isCurrent, onLayout }: Props) {
   if (!hasBubble && !photoKeys.length && !blocks.length && !isLast) return null;
   return (
     <Column onLayout={onLayout} aria-live={isLast ? "polite" : undefined}>
+      {!hasBubble && isLast && <TapEcho turn={turn} chat={chat} />}
       {hasBubble && (
         <Column style={styles.bubble}>
           <Text ink="onPrimary" selectable>
