@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
-import { getDocument } from "pdfjs-dist/legacy/build/pdf.mjs";
 import sharp from "sharp";
+import { pageWords } from "../src/lib/pdf/page-words";
+import { withPage, withPdf } from "../src/lib/pdf/pdfium";
 
 /** A JPEG with grain, so that it weighs what a phone's photo does. */
 export async function grainyPhoto(width = 1600, height = 1200) {
@@ -15,16 +16,12 @@ export async function draftOrder(owner, vesselId, { symptom = "Stops after ten m
   return owner.ok("createWorkOrder", { sessionId: session.id, ...fields });
 }
 
-/** Each page's size and text, as a reader other than the one that wrote it sees them. */
-export async function readPdf(bytes) {
-  const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
-  const pages = [];
-  for (let number = 1; number <= pdf.numPages; number++) {
-    const page = await pdf.getPage(number);
-    const { items } = await page.getTextContent();
-    const text = items.map(({ str, hasEOL }) => str + (hasEOL ? " " : "")).join("");
-    const right = Math.max(...items.map(({ transform, width }) => transform[4] + width));
-    pages.push({ text: text.replace(/\s+/g, " "), width: page.view[2], right });
-  }
-  return pages;
-}
+/** Each page's width, text and rightmost ink, as PDFium reads them. */
+export const readPdf = (bytes) =>
+  withPdf(bytes, (pdf) =>
+    Array.from({ length: pdf.pageCount }, (_, index) => {
+      const { words, box } = withPage(pdf, index + 1, (page) => pageWords(pdf, page));
+      const right = Math.max(...words.map((word) => word.right));
+      return { text: words.map(({ text }) => text).join(" "), width: box.right - box.left, right };
+    }),
+  );

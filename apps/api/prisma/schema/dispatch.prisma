@@ -66,6 +66,7 @@ model WorkOrder {
   drafted         Json              @default("{}")
   draftLanguage   String            @default("en")
   messagesRead    Int               @default(0)
+  photosRead      Int               @default(0)
   location        String            @default("")
   accessNotes     String            @default("")
   contactName     String            @default("")

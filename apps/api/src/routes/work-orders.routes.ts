@@ -5,7 +5,7 @@ import {
   deleteWorkOrder,
   updateWorkOrder,
 } from "../services/dispatch/draft.service";
-import { getDraftSheet, issueWorkOrder, revisionFile } from "../services/dispatch/issue.service";
+import { getDraftSheet, issueWorkOrder, previewWorkOrder, revisionFile } from "../services/dispatch/issue.service";
 import { requireOrder } from "../services/dispatch/order-rows";
 import { getWorkOrder, listWorkOrders, revokeShopLink, setWorkOrderStatus } from "../services/dispatch/order.service";
 import { declineOrderRecord, saveOrderRecord } from "../services/dispatch/record.service";
@@ -36,6 +36,10 @@ export const workOrderHandlers: Handlers<typeof workOrderRoutes> = {
   async getWorkOrderPdf(caller, { id, revision }, exchange) {
     const { row } = await requireOrder(caller, id, "read");
     await sendFile(exchange, await revisionFile(row, revision));
+  },
+  async getWorkOrderPreview(caller, input, { response }) {
+    const jpeg = await previewWorkOrder(caller, input);
+    response.type("jpg").send(jpeg);
   },
   getShopPage: (_visitor, { token }, exchange) => sendShopPage(exchange, token),
   reportFromShop: (_visitor, accept, exchange) => answerShopForm(exchange, (fields) => accept(fields, "")),

@@ -1,3 +1,5 @@
+import type { SharePrinted } from "./print";
+
 let lastFrame: HTMLIFrameElement | undefined;
 
 /** expo-print would print the app itself here, so the page goes into a frame of its own. */
@@ -13,3 +15,6 @@ export async function printHtml(html: string): Promise<void> {
   });
   frame.contentWindow?.print();
 }
+
+/** A browser makes a PDF of a page only through its print dialog. */
+export const sharePrinted: SharePrinted | undefined = undefined;

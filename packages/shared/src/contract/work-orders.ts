@@ -7,6 +7,8 @@ import { defineRoutes } from "./route";
 
 const action = { method: "POST", access: "dispatch", input: byId, output: workOrderSchema } as const;
 
+const byRevision = z.object({ id, revision: z.coerce.number<number>().int().min(1).max(1_000_000).optional() });
+
 const byLink = z.object({ token: text(1000) });
 
 export const workOrderRoutes = defineRoutes({
@@ -74,7 +76,15 @@ export const workOrderRoutes = defineRoutes({
     method: "GET",
     path: "/work-orders/:id/pdf",
     access: "read",
-    input: z.object({ id, revision: z.coerce.number<number>().int().min(1).max(1_000_000).optional() }),
+    input: byRevision,
+    reply: "file",
+  },
+  getWorkOrderPreview: {
+    summary: "Page one of that PDF, as a JPEG",
+    method: "GET",
+    path: "/work-orders/:id/preview",
+    access: "read",
+    input: byRevision,
     reply: "file",
   },
   sendWorkOrder: {

@@ -9,6 +9,16 @@ import { pt } from "./pt";
 export const LANGUAGES = ["en", "es", "it", "fr", "de", "pt"] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** Each in its own words, so that it can be found from any other. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: "English",
+  es: "Español",
+  it: "Italiano",
+  fr: "Français",
+  de: "Deutsch",
+  pt: "Português",
+};
+
 /** The words that server and app both print. */
 export const sharedWords = { en, es, it, fr, de, pt };
 

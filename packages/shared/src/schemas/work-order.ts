@@ -13,6 +13,8 @@ export const OPEN_ORDER_STATUSES = ["draft", "issued", "sent", "in_progress"] sa
 export const PAPER_SIZES = ["A4", "Letter"] as const;
 export type PaperSize = (typeof PAPER_SIZES)[number];
 
+export const PAPER_POINTS = { A4: { width: 595.28, height: 841.89 }, Letter: { width: 612, height: 792 } };
+
 export const MAX_ORDER_ENTRIES = 200;
 export const MAX_ORDER_PHOTOS = 40;
 export const MAX_ORDER_NOTE_LENGTH = 4000;
@@ -42,6 +44,8 @@ export const orderCheckFields = z.object({
   remark: textOrEmpty(MAX_ORDER_NOTE_LENGTH),
 });
 
+export const orderToolFields = z.object({ name: requiredText(500) });
+
 const entries = <Entry extends z.ZodType>(entry: Entry, max = MAX_ORDER_ENTRIES) =>
   z
     .array(entry)
@@ -60,7 +64,7 @@ export const workOrderFields = z.object({
   rootCause: optionalText(MAX_PROSE_LENGTH),
   certainty: z.enum(CERTAINTIES).optional(),
   parts: entries(orderPartFields),
-  tools: entries(requiredText(500)),
+  tools: entries(orderToolFields.shape.name),
   photoKeys: entries(requiredText(), MAX_ORDER_PHOTOS),
   urgency: z.enum(URGENCIES).optional(),
   location: optionalText(),
@@ -165,8 +169,9 @@ export const workOrderSchema = chatContentSchema.extend({
   shop: shopSchema.nullable(),
   /** Texts that came from a playbook. While one stands unedited, it is issued in the shop's language. */
   playbookPhrases: z.array(phraseSchema),
-  /** How many of the chat's messages the order has taken in. */
+  /** How many of the chat's messages and photos the order has taken in. */
   messagesRead: z.int(),
+  photosRead: z.int(),
   location: z.string(),
   accessNotes: z.string(),
   contactName: z.string(),

@@ -211,6 +211,7 @@ CREATE TABLE "WorkOrder" (
     "drafted" JSONB NOT NULL DEFAULT '{}',
     "draftLanguage" TEXT NOT NULL DEFAULT 'en',
     "messagesRead" INTEGER NOT NULL DEFAULT 0,
+    "photosRead" INTEGER NOT NULL DEFAULT 0,
     "location" TEXT NOT NULL DEFAULT '',
     "accessNotes" TEXT NOT NULL DEFAULT '',
     "contactName" TEXT NOT NULL DEFAULT '',

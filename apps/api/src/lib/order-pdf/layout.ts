@@ -1,4 +1,12 @@
-import { INK, shortened, translator, type OrderSheet, type SheetFacts, type SheetTable } from "@ledger/shared";
+import {
+  INK,
+  PAPER_POINTS,
+  shortened,
+  translator,
+  type OrderSheet,
+  type SheetFacts,
+  type SheetTable,
+} from "@ledger/shared";
 import type { Content, CustomTableLayout, TDocumentDefinitions } from "pdfmake/interfaces";
 
 export interface OrderDocument {
@@ -11,7 +19,6 @@ export interface OrderDocument {
   footnote: string | null;
 }
 
-const PAGE = { A4: { width: 595.28, height: 841.89 }, Letter: { width: 612, height: 792 } };
 const MARGIN = 40;
 const GUTTER = 16;
 const CELL_PADDING = 5;
@@ -37,23 +44,28 @@ const heading = (text: string): Content => ({ text, style: "heading" });
 // Every width is a number: given `*`, pdfmake lets a long unbroken word push the column off the page.
 function factsColumn({ title, facts }: SheetFacts, width: number): Content & { width: number } {
   const rule = { type: "line", x1: 0, y1: 0, x2: width, y2: 0, lineWidth: 0.75, lineColor: INK.primary } as const;
-  const rows = facts.map(
-    ([label, value]): Content => ({
-      columns: [
-        { width: LABEL_WIDTH, text: label, style: "label", marginTop: 1 },
-        { width: width - LABEL_WIDTH - 4, text: value },
-      ],
-      columnGap: 4,
-      marginTop: 2.5,
-    }),
-  );
+  const rows = facts.map(([label, value]): Content => ({
+    columns: [
+      { width: LABEL_WIDTH, text: label, style: "label", marginTop: 1 },
+      { width: width - LABEL_WIDTH - 4, text: value },
+    ],
+    columnGap: 4,
+    marginTop: 2.5,
+  }));
   return { width, stack: rows.length ? [heading(title), { canvas: [rule], marginBottom: 2 }, ...rows] : [] };
 }
 
 function table({ title, columns, rows }: SheetTable, width: number): Content {
   if (!rows.length) return [];
   const titleRow = [
-    { text: title, style: "heading", marginTop: 0, marginBottom: 0, marginLeft: -CELL_PADDING, colSpan: columns.length },
+    {
+      text: title,
+      style: "heading",
+      marginTop: 0,
+      marginBottom: 0,
+      marginLeft: -CELL_PADDING,
+      colSpan: columns.length,
+    },
     ...columns.slice(1).map(() => ""),
   ];
   return {
@@ -124,7 +136,7 @@ function photoRows(title: string, photos: string[], width: number): Content[] {
 
 export function layOutOrder({ sheet, link, photos, manualPages, footnote }: OrderDocument): TDocumentDefinitions {
   const t = translator(sheet.language);
-  const page = PAGE[sheet.paper];
+  const page = { ...PAPER_POINTS[sheet.paper] };
   const width = page.width - 2 * MARGIN;
   const half = (width - GUTTER) / 2;
   const pair = (...blocks: SheetFacts[]): Content => ({
@@ -149,7 +161,12 @@ export function layOutOrder({ sheet, link, photos, manualPages, footnote }: Orde
       fontSize: 8,
       color: INK.muted,
       stack: [
-        { columns: [`${sheet.number} · ${sheet.stamp}`, { text: t("dispatch.page", { page: current, pages: count }), alignment: "right" }] },
+        {
+          columns: [
+            `${sheet.number} · ${sheet.stamp}`,
+            { text: t("dispatch.page", { page: current, pages: count }), alignment: "right" },
+          ],
+        },
         link ? { text: [`${t("dispatch.onlineAt")} `, { text: link, link, color: INK.primary }] } : "",
       ],
     }),
@@ -157,7 +174,9 @@ export function layOutOrder({ sheet, link, photos, manualPages, footnote }: Orde
       masthead(sheet, width),
       pair(sheet.shop, sheet.contact),
       pair(sheet.vessel, sheet.equipment),
-      sheet.passages.map((each) => passage(each.title, overlong.includes(each) ? opening(each.text) : each.text, width)),
+      sheet.passages.map((each) =>
+        passage(each.title, overlong.includes(each) ? opening(each.text) : each.text, width),
+      ),
       footnote ? { text: footnote, style: "label", marginTop: 8 } : [],
       table(sheet.codes, width),
       table(sheet.parts, width),
@@ -166,12 +185,10 @@ export function layOutOrder({ sheet, link, photos, manualPages, footnote }: Orde
       table(sheet.service, width),
       overlong.map(({ title, text }) => passage(t("dispatch.fullText", { title }), text, width)),
       photoRows(t("dispatch.photos"), photos, half),
-      manualPages.map(
-        ({ image, caption }): Content => ({
-          pageBreak: "before",
-          stack: [heading(shortened(caption, 160)), { image, fit: [width, page.height - 160] }],
-        }),
-      ),
+      manualPages.map(({ image, caption }): Content => ({
+        pageBreak: "before",
+        stack: [heading(shortened(caption, 160)), { image, fit: [width, page.height - 160] }],
+      })),
     ],
   };
 }

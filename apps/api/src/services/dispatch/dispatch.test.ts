@@ -51,7 +51,7 @@ describe("drafts", () => {
     const parts = [{ partNo: "FS-9", desc: "Float switch", qty: 2, source: { kind: "ledger" } }];
     await owner.ok("updateWorkOrder", { id: draft.id, parts, rootCause: "Stuck float" });
     const { key } = await owner.ok("createPhoto", { vesselId, file: await grainyPhoto(400, 300) });
-    await owner.call("sendMessage", { id: sessionId, text: "Here is the pump", photoKeys: [key] });
+    await owner.call("sendMessage", { sessionId, text: "Here is the pump", photoKeys: [key] });
     const caught = await owner.ok("catchUpWorkOrder", { id: draft.id });
     expect(caught).toMatchObject({
       photoKeys: [key],

@@ -27,6 +27,7 @@ interface ChatReading {
   content: ChatContent;
   playbookPhrases: Phrase[];
   messagesRead: number;
+  photosRead: number;
 }
 
 const contentOf = (row: Rows.WorkOrder): ChatContent => row as unknown as ChatContent;
@@ -52,6 +53,7 @@ async function readChat(session: Rows.DiagnosticSession, language: Language): Pr
     ...parts.map(({ desc, descKey }) => ({ text: desc, key: descKey })),
     ...tools,
   ];
+  const photoKeys = messages.flatMap((message) => message.photoKeys);
   return {
     content: {
       equipmentId: session.equipmentId,
@@ -67,12 +69,13 @@ async function readChat(session: Rows.DiagnosticSession, language: Language): Pr
         source: (partNo && source) || null,
       })),
       tools: tools.map(({ text }) => text),
-      photoKeys: [...new Set(messages.flatMap(({ photoKeys }) => photoKeys))].slice(0, MAX_ORDER_PHOTOS),
+      photoKeys: [...new Set(photoKeys)].slice(0, MAX_ORDER_PHOTOS),
       urgency,
       citations,
     },
     playbookPhrases: phrases.filter(({ key }) => key),
     messagesRead: messages.length,
+    photosRead: photoKeys.length,
   };
 }
 
@@ -143,7 +146,7 @@ export async function updateWorkOrder(
 export async function catchUpWorkOrder(caller: Caller, { id }: RouteInput<"catchUpWorkOrder">): Promise<WorkOrder> {
   const { sessionId, draftLanguage } = (await requireOpenOrder(caller, id)).row;
   const session = await requireSession(caller, sessionId, "dispatch");
-  const { content, playbookPhrases, messagesRead } = await readChat(session, toLanguage(draftLanguage));
+  const { content, playbookPhrases, ...counts } = await readChat(session, toLanguage(draftLanguage));
   return commit(caller, async () => {
     const { row } = await requireOpenOrder(caller, id);
     // No field times are set, so an edit still on its way from a device wins over this.
@@ -154,7 +157,7 @@ export async function catchUpWorkOrder(caller: Caller, { id }: RouteInput<"catch
       ...(Object.keys(changes).length > 0 && contentChanged(row)),
       drafted: content,
       playbookPhrases: [...new Map(phrases.map((phrase) => [phrase.text, phrase])).values()],
-      messagesRead,
+      ...counts,
     });
   });
 }

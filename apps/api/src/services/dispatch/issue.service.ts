@@ -7,6 +7,7 @@ import { linksAreLocal, publicUrl } from "../../lib/links";
 import { newToken } from "../../lib/tokens";
 import { commit } from "../commit.service";
 import { keepFile, withNewFile } from "../files.service";
+import { renderPage } from "../search";
 import { loadPhotos } from "../vault";
 import { busy, Overtaken, withNextNumber } from "./numbers";
 import { changeOrder, currentOrder, requireOpenOrder, requireOrder, wholeOrder } from "./order-rows";
@@ -14,6 +15,7 @@ import { citedPages, prepareSheet, renderer } from "./render";
 import { presentOrder } from "./synced-rows";
 
 const MAX_TRIES = 4;
+const PREVIEW_WIDTH = 1100;
 /** What the photos of one PDF may weigh, so that it passes any mail server. */
 const PHOTO_BUDGET_BYTES = 3_500_000;
 const SMALLER_EDGES = [800, 560];
@@ -59,7 +61,8 @@ async function tryToIssue(caller: Caller, id: string): Promise<WorkOrder> {
         const stored = { language: sheet.language, sheet: sheet as unknown as Prisma.InputJsonValue, unprintable };
         await db().workOrderRevision.createMany({ data: { orderId: id, revision, pdfKey, issuedAt, ...stored } });
         const first = row.status === "draft";
-        if (first) await db().diagnosticSession.updateMany({ where: { id: row.sessionId }, data: { status: "dispatched" } });
+        if (first)
+          await db().diagnosticSession.updateMany({ where: { id: row.sessionId }, data: { status: "dispatched" } });
         const status = first ? "issued" : row.status;
         const change = { number, revision, pdfKey, linkToken, status, revising: false, version: row.version + 1 };
         return changeOrder(row, change, { kind: "issued", userId: caller.userId, revision });
@@ -88,6 +91,14 @@ export async function revisionFile({ id: orderId, number, revision: last }: Rows
   });
   if (!stored) throw notFound();
   return { fileKey: stored.pdfKey, mimeType: PDF_TYPE, name: orderFileName(number, revision) };
+}
+
+export async function previewWorkOrder(
+  caller: Caller,
+  { id, revision }: RouteInput<"getWorkOrderPreview">,
+): Promise<Buffer> {
+  const { fileKey } = await revisionFile((await requireOrder(caller, id, "read")).row, revision);
+  return renderPage(fileKey, 1, PREVIEW_WIDTH);
 }
 
 export async function getDraftSheet(caller: Caller, { id }: RouteInput<"getDraftSheet">): Promise<{ html: string }> {

@@ -15,6 +15,7 @@ export { PageBannerContext, pageColumn, PageFrame, type FrameProps } from "./pag
 export { Panel, raised } from "./panel";
 export { Sheet } from "./sheet";
 export { Blank, Failed, Loaded, Loading } from "./states";
+export { StepTracker } from "./step-tracker";
 export { Tag } from "./tag";
 export { Text, type Ink } from "./text";
 export { toast, ToastHost } from "./toast";
