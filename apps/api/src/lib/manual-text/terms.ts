@@ -11,7 +11,8 @@ export interface Token extends TextWord {
 
 const SHORTEST_PART = 4;
 /** German compounds are also made of these, which would be found by chance in the middle of a word. */
-const SHORT_PARTS = /^(?:ol|see|gas|bug|not)/;
+const SHORT_PARTS = /^(?:ol|see|gas|bug)/;
+const BORROWED_VERB = /ier(?:t|en)$/;
 
 type Part = TextWord & { stem: string; phrases: Phrase[] };
 
@@ -32,13 +33,14 @@ function compoundParts(word: string): string[] {
       break;
     }
   }
+  if (word.endsWith("ol") && parts.length) parts.push("ol");
   // One known word with a few letters about it is an inflection, or chance.
   return parts.length > 1 || stem(word, "de").length - parts.join("").length >= SHORTEST_PART ? parts : [];
 }
 
 function partsOf(chain: string, language: TextLanguage): Part[] {
   return wordsIn(chain, language).flatMap(({ word, start, end }) => {
-    const compound = language === "de" && word.length > 6 ? compoundParts(word) : [];
+    const compound = language === "de" && word.length > 6 && !BORROWED_VERB.test(word) ? compoundParts(word) : [];
     const stems = [...new Set([stem(word, language), ...compound])];
     return stems.map((part) => ({ word, start, end, stem: part, phrases: phrasesIn(language).get(part) ?? [] }));
   });

@@ -60,7 +60,7 @@ automatic, auto | automático | automatico | automatique | automatisch | automá
 input, incoming | entrada | ingresso | entrée | Eingang | entrada
 output | salida | uscita | sortie | Ausgang | saída
 warning, caution, danger, hazard, safety, safe | advertencia, peligro, seguridad, aviso | avvertenza, pericolo, sicurezza | avertissement, danger, sécurité | Warnung, Gefahr, Sicherheit | aviso, perigo, segurança
-emergency, distress, mayday | emergencia, socorro | emergenza, soccorso | urgence, secours, détresse | Notfall, Not, Seenot | emergência, socorro
+emergency, distress, mayday | emergencia, socorro | emergenza, soccorso | urgence, secours, détresse | Notfall, Notaus, Seenot | emergência, socorro
 dirty, dirt, debris, contaminated, dust, sludge, growth, barnacle, weed | sucio, suciedad, contaminado | sporco, detriti, contaminato | sale, saleté, encrassé, impuretés | schmutzig, verschmutzt, Schmutz | sujo, sujidade, contaminado
 moisture, wet, damp, humidity, condensation | humedad, mojado, condensación | umidità, bagnato, condensa | humidité, mouillé, condensation | Feuchtigkeit, nass, Kondenswasser | humidade, molhado, condensação
 `;
