@@ -2,15 +2,16 @@ import { execFileSync } from "node:child_process";
 import { expect, test } from "vitest";
 import { TestClient } from "../apps/api/test/client";
 import { scratchServer, scratchStorage } from "../apps/api/test/scratch";
+import { CLI } from "../apps/api/test/server-process";
 import { relayTo } from "./support/relay";
 import { useSeaweedFs } from "./support/seaweedfs";
-import { manualUpload, untilRead } from "./support/vault";
+import { manualUpload, untilRead } from "../apps/api/test/stocked-vessel";
 
 const seaweed = useSeaweedFs();
 const pump = { category: "bilge", maker: "Rule", model: "2000" };
 
-async function ownerOn(settings) {
-  const server = await scratchServer(settings);
+async function ownerOn(settings, command) {
+  const server = await scratchServer(settings, command);
   const owner = await TestClient.signUp(server);
   return { server, owner, vessel: await owner.addVessel() };
 }
@@ -60,10 +61,11 @@ test("a bucket that cannot be opened stops the start, and is named", async () =>
 });
 
 test("a disk that refuses writes loses nothing, and the embedded database comes back by itself", async () => {
-  const { server, owner, vessel } = await ownerOn(await scratchStorage({ embedded: true }));
+  // Under a file size limit the kernel fails writes as on a full disk, but also sends a signal, which is ignored here.
+  const command = [process.execPath, "--import", 'data:text/javascript,process.on("SIGXFSZ", () => {})', CLI];
+  const { server, owner, vessel } = await ownerOn(await scratchStorage({ embedded: true }), command);
   const before = await owner.addEquipment(vessel);
   const upload = await manualUpload(vessel);
-  // The kernel then fails the server's writes, as it does on a full disk.
   const limitFileSize = (bytes) => execFileSync("prlimit", [`--pid=${server.child.pid}`, `--fsize=${bytes}:`]);
 
   limitFileSize(1000);

@@ -2,11 +2,13 @@ import { execFile } from "node:child_process";
 import { existsSync, readdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { promisify } from "node:util";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { TestClient } from "../apps/api/test/client";
+import { startMailbox } from "../apps/api/test/mailbox";
+import { MANUAL_PAGES } from "../apps/api/test/manual-fixture";
 import { scratchFolder, scratchServer } from "../apps/api/test/scratch";
 import { root } from "../scripts/lib/run.mjs";
-import { manualUpload, untilRead } from "./support/vault";
+import { stockVessel } from "../apps/api/test/stocked-vessel";
 
 const run = promisify(execFile);
 
@@ -35,13 +37,18 @@ test.each([
 
   const command = join(home, "node_modules/.bin/marine-ledger");
   const DATA_DIR = scratchFolder();
-  const server = await scratchServer({ DATA_DIR }, [command]);
+  const mailbox = await startMailbox();
+  onTestFinished(mailbox.stop);
+  const server = await scratchServer({ DATA_DIR, SMTP_URL: mailbox.url }, [command]);
   const [, script] = /<script src="([^"]+)"/.exec(await (await fetch(server.url)).text());
   expect((await fetch(server.url + script)).headers.get("content-type")).toContain("javascript");
 
   const owner = await TestClient.signUp(server);
-  const vessel = await owner.addVessel();
-  await untilRead(owner, await owner.ok("createDocument", await manualUpload(vessel)));
+  const { vessel, session, order } = await stockVessel(owner);
+  const [, reply] = await owner.ok("listMessages", { sessionId: session.id });
+  expect(reply.citations).toContainEqual(expect.objectContaining({ page: MANUAL_PAGES.faultCodes }));
+  await owner.ok("sendWorkOrder", { id: order.id, via: "email" });
+  await expect.poll(() => mailbox.to("shop@example.test")[0]?.attachments[0].filename).toContain(order.number);
 
   const { stdout } = await run(command, ["admin", "set-plan", vessel.workspaceId, "pro"], {
     cwd: home,

@@ -17,6 +17,8 @@ function failed(error: Error): never {
 export async function openS3Store(): Promise<FileStore> {
   const { S3_ENDPOINT, S3_BUCKET: Bucket, S3_REGION, DATA_DIR } = settings();
   const { S3_ACCESS_KEY_ID: accessKeyId = "", S3_SECRET_ACCESS_KEY: secretAccessKey = "" } = settings();
+  // The SDK's version is pinned, so its warning that later ones need a newer Node is only noise in the log.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = "true";
   const client = new S3({
     endpoint: S3_ENDPOINT,
     region: S3_REGION,
