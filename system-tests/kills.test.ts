@@ -14,7 +14,7 @@ const FILE_KEY = /[\da-f-]{36}\/[\da-f-]{36}\/[\da-f-]{36}/g;
 
 async function allOf(owner, route, vesselId) {
   const rows = [];
-  for (let cursor; cursor !== null; ) {
+  for (let cursor; cursor !== null;) {
     const page = await owner.call(route, { vesselId, limit: 1000, cursor });
     rows.push(...page.data);
     cursor = page.nextCursor;
@@ -93,7 +93,9 @@ test(`${KILLS} kills lose nothing acknowledged, and leave no gap in numbers and 
   const backup = scratchFolder();
   await admin(settings, "backup", backup);
   const tables = readdirSync(join(backup, "tables")).filter((name) => name !== "Job.jsonl");
-  const named = new Set(tables.flatMap((name) => readFileSync(join(backup, "tables", name), "utf8").match(FILE_KEY) ?? []));
+  const named = new Set(
+    tables.flatMap((name) => readFileSync(join(backup, "tables", name), "utf8").match(FILE_KEY) ?? []),
+  );
   const onDisk = readdirSync(join(settings.DATA_DIR, "files"), { recursive: true }).join("\n").match(FILE_KEY);
   expect(new Set(onDisk)).toEqual(named);
   expect(readdirSync(join(settings.DATA_DIR, "incoming"))).toEqual([]);

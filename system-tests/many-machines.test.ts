@@ -32,7 +32,9 @@ test("two processes that start together share files, numbers and limits", async 
 
   const drafts = await times(10, (index) => draftOrder(on(index), vessel));
   const issued = await times(10, (index) => on(index).ok("issueWorkOrder", { id: drafts[index].order.id }));
-  expect(issued.map(({ number }) => Number(number.slice(-4))).sort((a, b) => a - b)).toEqual(await times(10, (index) => index + 1));
+  expect(issued.map(({ number }) => Number(number.slice(-4))).sort((a, b) => a - b)).toEqual(
+    await times(10, (index) => index + 1),
+  );
 
   await admin(settings, "set-plan", workspaceId, "pro");
   const invitations = await times(12, (index) =>

@@ -4,15 +4,14 @@ import { listenForCommands } from "./lib/control-socket";
 import { flushCrashReports, startCrashReports } from "./lib/crash-reports";
 import { sqlTransaction } from "./lib/database";
 import { migrate } from "./lib/database/migrate";
-import { releaseAllClaims } from "./lib/jobs/claims";
 import { startJobRunner } from "./lib/jobs/runner";
 import { listen, prepareListener } from "./lib/listener";
 import { log } from "./lib/log";
 import { closeWorkerPools } from "./lib/worker-pool";
 import { background } from "./services/background";
-import { discardUnclaimedFiles } from "./services/files.service";
 import { performAdminCommand } from "./services/operations/admin-commands";
 import { openStorage } from "./services/operations/storage";
+import { takeOverFromLastProcess } from "./services/operations/take-over";
 
 export interface RunningServer {
   port: number;
@@ -35,8 +34,7 @@ export async function startServer(environment: Record<string, string | undefined
     started.unshift(closeWorkerPools, await openStorage());
     await sqlTransaction((client) => migrate(client));
     if (!settings.DATABASE_URL) {
-      await releaseAllClaims();
-      await discardUnclaimedFiles();
+      await takeOverFromLastProcess();
       started.unshift(await listenForCommands(performAdminCommand));
     }
     const listener = await listen(http, createApp());

@@ -1,5 +1,5 @@
+import { setTimeout as pause } from "node:timers/promises";
 import sharp from "sharp";
-import { expect, vi } from "vitest";
 import { manualPdf } from "./manual-fixture";
 
 export const manualUpload = async (vessel, fields = {}) => ({
@@ -16,11 +16,13 @@ export async function photoFile() {
   return new File([jpeg], "strainer.jpg");
 }
 
-export const untilRead = (client, { id }) =>
-  vi.waitFor(async () => expect((await client.ok("getDocument", { id })).indexStatus).toBe("ready"), {
-    timeout: 60_000,
-    interval: 100,
-  });
+export async function untilRead(client, { id }) {
+  for (let tries = 0; tries < 900; tries++) {
+    if ((await client.ok("getDocument", { id })).indexStatus === "ready") return;
+    await pause(100);
+  }
+  throw new Error(`Document ${id} was not read.`);
+}
 
 /** A diagnosis with one exchange, and the work order drafted from it. */
 export async function draftOrder(owner, vessel, { equipmentId, photoKeys } = {}) {

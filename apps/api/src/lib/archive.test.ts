@@ -16,7 +16,9 @@ test("any titles become distinct files inside their folder, and any text a cell 
     fc.asyncProperty(fc.array(awkward, { maxLength: 12 }), async (titles) => {
       const claim = distinctPaths();
       const rows = titles.map((title) => ({ title }));
-      const entries = titles.map((title) => csvEntry(claim(`in/${fileNameFrom(title)}`, ".csv"), ["title"], async () => rows));
+      const entries = titles.map((title) =>
+        csvEntry(claim(`in/${fileNameFrom(title)}`, ".csv"), ["title"], async () => rows),
+      );
       const files = Object.entries(unzipSync(await buffer(zipOf(entries))));
       expect(new Set(files.map(([path]) => path.toLowerCase())).size).toBe(titles.length);
       for (const [path, bytes] of files) {
@@ -30,7 +32,15 @@ test("any titles become distinct files inside their folder, and any text a cell 
 
 test.each([
   ["cannot be opened", () => Promise.reject(new Error("gone"))],
-  ["breaks off", async () => new Readable({ read() { this.destroy(new Error("gone")); } })],
+  [
+    "breaks off",
+    async () =>
+      new Readable({
+        read() {
+          this.destroy(new Error("gone"));
+        },
+      }),
+  ],
 ])("a file that %s fails the whole ZIP", async (_name, open) => {
   await expect(buffer(zipOf([{ path: "manual.pdf", open }]))).rejects.toThrow("gone");
 });

@@ -33,7 +33,7 @@ const isText = (value: unknown): boolean => typeof value === "string";
 /** A spreadsheet shows every cell as it is: one that would start a formula gets an apostrophe before it. */
 export const csvEntry = <Row extends object>(
   path: string,
-  columns: (keyof Row & string)[],
+  columns: NoInfer<keyof Row & string>[],
   load: () => Promise<Row[]>,
 ): ArchiveEntry => ({
   path,

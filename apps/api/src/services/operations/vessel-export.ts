@@ -82,7 +82,9 @@ async function fileEntries(vesselId: string): Promise<ArchiveEntry[]> {
     csvEntry("documents.csv", ["title", "kind", "file", "uploadedAt", "equipmentIds", "id"], async () => documents),
     ...documents.map(({ file, fileKey }) => storedEntry(file, fileKey)),
     ...photos.map(({ id, fileKey }) => storedEntry(`photos/${id}.jpg`, fileKey)),
-    ...revisions.map(({ order, revision, pdfKey }) => storedEntry(`work-orders/${order.number}-r${revision}.pdf`, pdfKey)),
+    ...revisions.map(({ order, revision, pdfKey }) =>
+      storedEntry(`work-orders/${order.number}-r${revision}.pdf`, pdfKey),
+    ),
   ];
 }
 
