@@ -1,5 +1,19 @@
 import type { equipmentRoutes } from "@ledger/shared";
-import { createEquipment, deleteEquipment, getEquipment, listEquipment, logRunHours, updateEquipment } from "../services/ledger/equipment.service";
+import {
+  createEquipment,
+  deleteEquipment,
+  getEquipment,
+  listEquipment,
+  logRunHours,
+  updateEquipment,
+} from "../services/ledger/equipment.service";
 import type { Handlers } from "./bind";
 
-export const equipmentHandlers: Handlers<typeof equipmentRoutes> = { createEquipment, deleteEquipment, getEquipment, listEquipment, logRunHours, updateEquipment };
+export const equipmentHandlers: Handlers<typeof equipmentRoutes> = {
+  createEquipment,
+  deleteEquipment,
+  getEquipment,
+  listEquipment,
+  logRunHours,
+  updateEquipment,
+};

@@ -13,7 +13,10 @@ export function FactGrid({ facts }: { facts: LedgerFact[] }) {
   return (
     <Line wrap top gap="md">
       {facts.map(([label, value], index) => (
-        <View key={index} style={{ flexGrow: 1, flexBasis: value.length > SHORT_VALUE ? "100%" : "45%", minWidth: 130 }}>
+        <View
+          key={index}
+          style={{ flexGrow: 1, flexBasis: value.length > SHORT_VALUE ? "100%" : "45%", minWidth: 130 }}
+        >
           <Fact label={label} value={value} />
         </View>
       ))}
@@ -37,14 +40,26 @@ export function DueStatus({ state }: { state: DueState }) {
 }
 
 /** A list inside a scrolling page: its first rows, and more on request. */
-export function FirstRows<Row>({ rows, first = 20, children }: { rows: Row[]; first?: number; children(row: Row): ReactElement }) {
+export function FirstRows<Row>({
+  rows,
+  first = 20,
+  children,
+}: {
+  rows: Row[];
+  first?: number;
+  children(row: Row): ReactElement;
+}) {
   const t = useWords();
   const [count, setCount] = useState(first);
   return (
     <>
       {rows.slice(0, count).map((row) => children(row))}
       {rows.length > count && (
-        <Button look="quiet" label={t("items.showMore", { rest: rows.length - count })} onPress={() => setCount(count + MORE_AT_ONCE)} />
+        <Button
+          look="quiet"
+          label={t("items.showMore", { rest: rows.length - count })}
+          onPress={() => setCount(count + MORE_AT_ONCE)}
+        />
       )}
     </>
   );

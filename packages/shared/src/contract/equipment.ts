@@ -1,5 +1,11 @@
 import { z } from "zod";
-import { EQUIPMENT_CATEGORIES, equipmentFields, equipmentSchema, readingFields, savedEquipmentSchema } from "../schemas/equipment";
+import {
+  EQUIPMENT_CATEGORIES,
+  equipmentFields,
+  equipmentSchema,
+  readingFields,
+  savedEquipmentSchema,
+} from "../schemas/equipment";
 import { byId, creation, edit, id, instant, nothing, paging, text } from "../schemas/primitives";
 import { defineRoutes } from "./route";
 

@@ -15,7 +15,11 @@ function daysReason(left: number, t: Translate): string {
 }
 
 /** "30 h over", "in 9 days": for a due task what has passed, for any other what is left. Missing values follow. */
-export function dueReason({ status, hoursLeft, daysLeft, missing }: DueState, t: Translate, number: FormatNumber): string {
+export function dueReason(
+  { status, hoursLeft, daysLeft, missing }: DueState,
+  t: Translate,
+  number: FormatNumber,
+): string {
   const tells = (left: number | null): left is number => left !== null && (status !== "due" || left <= 0);
   return [
     ...(tells(hoursLeft) ? [hoursReason(hoursLeft, t, number)] : []),

@@ -8,7 +8,10 @@ const SOON_PERCENT = 10;
 const DAY_MS = 86_400_000;
 const NEVER = "9999-12-31";
 
-export type TaskTiming = Pick<Task, "intervalHours" | "intervalMonths" | "lastDoneDate" | "lastDoneHours" | "lastDoneHoursAt">;
+export type TaskTiming = Pick<
+  Task,
+  "intervalHours" | "intervalMonths" | "lastDoneDate" | "lastDoneHours" | "lastDoneHoursAt"
+>;
 export type Meter = Pick<Equipment, "runHours" | "readings">;
 export type DueState = Pick<DueTask, "hoursLeft" | "daysLeft" | "missing"> & { status: DueTask["status"] | "ok" };
 
@@ -80,7 +83,15 @@ export function dueList(
     const state = item && dueState(task, item, today);
     if (!state || state.status === "ok") return [];
     const { id: taskId, vesselId, equipmentId, title } = task;
-    const entry = { taskId, vesselId, equipmentId, title, equipmentName: equipmentLabel(item), ...state, status: state.status };
+    const entry = {
+      taskId,
+      vesselId,
+      equipmentId,
+      title,
+      equipmentName: equipmentLabel(item),
+      ...state,
+      status: state.status,
+    };
     return [{ entry, rank: shareLeft(task, state) }];
   });
   return ranked.sort((a, b) => a.rank - b.rank || (a.entry.taskId < b.entry.taskId ? -1 : 1)).map(({ entry }) => entry);

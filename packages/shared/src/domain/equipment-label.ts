@@ -5,4 +5,7 @@ export function equipmentLabel({ name, maker, model }: { name: string; maker: st
 
 /** Search ignores case, accents and punctuation, so that `sn 123` finds `SN-123`. */
 export const foldForSearch = (text: string): string =>
-  text.normalize("NFD").toLowerCase().replace(/[\u0300-\u036f\s.,:/#_-]/g, "");
+  text
+    .normalize("NFD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\s.,:/#_-]/g, "");

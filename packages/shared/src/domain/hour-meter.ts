@@ -51,7 +51,8 @@ export function meterOf(log: Reading[]): Pick<Equipment, "runHours" | "runHoursA
     runHours: latest?.hours ?? null,
     runHoursAt: latest?.readAt ?? null,
     readings: log.filter(
-      (reading, index) => index >= log.length - RECENT_READINGS || reading.meterReplaced || log[index + 1]?.meterReplaced,
+      (reading, index) =>
+        index >= log.length - RECENT_READINGS || reading.meterReplaced || log[index + 1]?.meterReplaced,
     ),
   };
 }

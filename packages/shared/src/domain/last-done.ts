@@ -27,7 +27,13 @@ export function typedHoursTime(log: Reading[], hours: number | null, date: strin
 }
 
 /** A completion never moves "last done" backwards. `given` tells a reading taken for this work from an earlier one. */
-export function afterDone(task: LastDone, log: Reading[], date: string, reading: Reading | undefined, given: boolean): LastDone {
+export function afterDone(
+  task: LastDone,
+  log: Reading[],
+  date: string,
+  reading: Reading | undefined,
+  given: boolean,
+): LastDone {
   const { lastDoneDate, lastDoneHours, lastDoneHoursAt } = task;
   if (lastDoneDate && date < lastDoneDate) return { lastDoneDate, lastDoneHours, lastDoneHoursAt };
   const advances =

@@ -60,7 +60,10 @@ export const technicianViewSchema = z.object({
         lastDoneDate: true,
         lastDoneHours: true,
       })
-      .extend({ ...dueTaskSchema.pick({ hoursLeft: true, daysLeft: true, missing: true }).shape, status: z.enum(["due", "soon", "ok"]) }),
+      .extend({
+        ...dueTaskSchema.pick({ hoursLeft: true, daysLeft: true, missing: true }).shape,
+        status: z.enum(["due", "soon", "ok"]),
+      }),
   ),
   faultCodes: z.array(faultCodeSchema.pick({ id: true, equipmentId: true, code: true, meaning: true })),
   documents: z.array(

@@ -28,7 +28,11 @@ export const vesselFacts = (vessel: TechnicianView["vessel"], t: Translate, form
 export const hoursText = (hours: number, t: Translate, formats: FactFormats): string =>
   t("ledger.hours", { hours: formats.number(hours) });
 
-export const equipmentFacts = (item: TechnicianView["equipment"][number], t: Translate, formats: FactFormats): LedgerFact[] =>
+export const equipmentFacts = (
+  item: TechnicianView["equipment"][number],
+  t: Translate,
+  formats: FactFormats,
+): LedgerFact[] =>
   given([
     [t("equipment.fields.category"), t(`equipment.categories.${item.category}`)],
     [t("equipment.fields.maker"), item.maker],
@@ -39,7 +43,9 @@ export const equipmentFacts = (item: TechnicianView["equipment"][number], t: Tra
     [t("equipment.fields.installDate"), item.installDate && formats.date(item.installDate)],
     [
       t("equipment.fields.runHours"),
-      item.runHours !== null && item.runHoursAt && `${hoursText(item.runHours, t, formats)} · ${formats.day(item.runHoursAt)}`,
+      item.runHours !== null &&
+        item.runHoursAt &&
+        `${hoursText(item.runHours, t, formats)} · ${formats.day(item.runHoursAt)}`,
     ],
     [
       t("equipment.fields.fluidCapacities"),
@@ -47,12 +53,19 @@ export const equipmentFacts = (item: TechnicianView["equipment"][number], t: Tra
     ],
   ]);
 
-export const taskFacts = (task: Omit<Task, "vesselId" | "lastDoneHoursAt" | "createdAt">, t: Translate, formats: FactFormats): LedgerFact[] =>
+export const taskFacts = (
+  task: Omit<Task, "vesselId" | "lastDoneHoursAt" | "createdAt">,
+  t: Translate,
+  formats: FactFormats,
+): LedgerFact[] =>
   given([
     [t("ledger.task.interval"), intervalText(task, t, formats.number)],
     [
       t("ledger.task.lastDone"),
-      [task.lastDoneDate && formats.date(task.lastDoneDate), task.lastDoneHours !== null && hoursText(task.lastDoneHours, t, formats)]
+      [
+        task.lastDoneDate && formats.date(task.lastDoneDate),
+        task.lastDoneHours !== null && hoursText(task.lastDoneHours, t, formats),
+      ]
         .filter(Boolean)
         .join(" · "),
     ],
@@ -63,13 +76,20 @@ export const taskFacts = (task: Omit<Task, "vesselId" | "lastDoneHoursAt" | "cre
 
 export const DUE_TONES = { due: "danger", soon: "warning", ok: "good" } as const;
 
-export type TechnicianItem = TechnicianView["equipment"][number] & Pick<TechnicianView, "tasks" | "faultCodes" | "documents">;
+export type TechnicianItem = TechnicianView["equipment"][number] &
+  Pick<TechnicianView, "tasks" | "faultCodes" | "documents">;
 
 /** Each item with what belongs to it. */
 export function technicianItems(view: TechnicianView): TechnicianItem[] {
-  const items = new Map(view.equipment.map((item): [string, TechnicianItem] => [item.id, { ...item, tasks: [], faultCodes: [], documents: [] }]));
+  const items = new Map(
+    view.equipment.map((item): [string, TechnicianItem] => [
+      item.id,
+      { ...item, tasks: [], faultCodes: [], documents: [] },
+    ]),
+  );
   for (const task of view.tasks) items.get(task.equipmentId)?.tasks.push(task);
   for (const code of view.faultCodes) items.get(code.equipmentId)?.faultCodes.push(code);
-  for (const document of view.documents) for (const id of document.equipmentIds) items.get(id)?.documents.push(document);
+  for (const document of view.documents)
+    for (const id of document.equipmentIds) items.get(id)?.documents.push(document);
   return [...items.values()];
 }

@@ -20,7 +20,10 @@ export interface PlacardLine {
 }
 
 function line(text: string, y: number, largest: number, bold: boolean): PlacardLine {
-  const width = [...text].reduce((sum, letter) => sum + (letter === letter.toLowerCase() ? LETTER_WIDTH : CAPITAL_WIDTH), 0);
+  const width = [...text].reduce(
+    (sum, letter) => sum + (letter === letter.toLowerCase() ? LETTER_WIDTH : CAPITAL_WIDTH),
+    0,
+  );
   return { text, y, size: Math.min(largest, Math.floor(TEXT_WIDTH / width)), bold, onBand: y < PLACARD.band };
 }
 

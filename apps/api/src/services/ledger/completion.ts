@@ -1,4 +1,13 @@
-import { afterDone, doneReadingTime, meterOf, momentOfDay, readingAt, watchFrom, type FieldTimes, type Task } from "@ledger/shared";
+import {
+  afterDone,
+  doneReadingTime,
+  meterOf,
+  momentOfDay,
+  readingAt,
+  watchFrom,
+  type FieldTimes,
+  type Task,
+} from "@ledger/shared";
 import { db, type Rows } from "../../lib/database";
 import { editInstant } from "../edits";
 import { logAround, logReading } from "./hour-log";
@@ -25,16 +34,26 @@ export async function markTasksDone(equipmentId: string, taskIds: string[], done
   const known = await logAround(item, doneAt);
   const logged =
     typeof done.hours === "number"
-      ? await logReading(item, { id: done.readingId, hours: done.hours, readAt: doneReadingTime(known, done.hours, doneAt, now) }, "hours")
+      ? await logReading(
+          item,
+          { id: done.readingId, hours: done.hours, readAt: doneReadingTime(known, done.hours, doneAt, now) },
+          "hours",
+        )
       : undefined;
   const log = logged?.log ?? known;
   const reading = logged?.added ?? readingAt(known, doneAt);
 
   const tasks: Task[] = [];
-  for (const row of await db().maintenanceTask.findMany({ where: { id: { in: taskIds }, equipmentId, deletedAt: null } })) {
+  for (const row of await db().maintenanceTask.findMany({
+    where: { id: { in: taskIds }, equipmentId, deletedAt: null },
+  })) {
     const task = presentTask(row);
     const lastDone = afterDone(task, log, done.date, reading, logged !== undefined);
-    const data = { ...lastDone, watchFrom: watchFrom({ ...task, ...lastDone }, meterOf(log)), fieldTimes: stamped(row, now) };
+    const data = {
+      ...lastDone,
+      watchFrom: watchFrom({ ...task, ...lastDone }, meterOf(log)),
+      fieldTimes: stamped(row, now),
+    };
     tasks.push(presentTask(await db().maintenanceTask.update({ where: { id: row.id }, data })));
   }
   return tasks;

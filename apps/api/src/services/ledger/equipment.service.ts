@@ -39,7 +39,9 @@ export async function requireListAboard(
     await requireVessel(caller, vesselId, "read");
     return { vesselId };
   }
-  const { row } = await requireRow(caller, "read", () => db().equipment.findUnique({ where: { id: equipmentId, vesselId } }));
+  const { row } = await requireRow(caller, "read", () =>
+    db().equipment.findUnique({ where: { id: equipmentId, vesselId } }),
+  );
   return { vesselId: row.vesselId, equipmentId };
 }
 
@@ -94,7 +96,8 @@ export async function updateEquipment(
 ): Promise<SavedEquipment> {
   const row = await requireEquipment(caller, id, "editLedger");
   if (runHours === null && row.runHours !== null) throw invalid("runHours", "ledger.hoursStay");
-  if (typeof runHours === "number") await logReading(row, { hours: runHours, readAt: editInstant(editedAt) }, "runHours");
+  if (typeof runHours === "number")
+    await logReading(row, { hours: runHours, readAt: editInstant(editedAt) }, "runHours");
   return withWarnings(
     caller,
     await db().equipment.update({ where: { id }, data: winningFields(row, fields, editedAt) }),
@@ -115,7 +118,10 @@ export async function deleteEquipment(
   { id }: RouteInput<"deleteEquipment">,
 ): Promise<Record<string, never>> {
   const equipmentName = equipmentLabel(await requireEquipment(caller, id, "editLedger"));
-  await db().serviceRecord.updateMany({ where: { equipmentId: id, equipmentName: { not: equipmentName } }, data: { equipmentName } });
+  await db().serviceRecord.updateMany({
+    where: { equipmentId: id, equipmentName: { not: equipmentName } },
+    data: { equipmentName },
+  });
   const gone = { deletedAt: new Date() };
   const itsOwn = { updateMany: { where: { deletedAt: null }, data: gone } };
   await db().equipment.update({ where: { id }, data: { ...gone, tasks: itsOwn, faultCodes: itsOwn } });

@@ -11,10 +11,17 @@ const requireFaultCode = async (caller: Caller, id: string, capability: Capabili
 
 export async function listFaultCodes(caller: Caller, input: RouteInput<"listFaultCodes">): Promise<Page<FaultCode>> {
   const aboard = await requireListAboard(caller, input);
-  return pageById(input, (query) => db().faultCode.findMany({ ...query, where: { ...query.where, ...aboard, deletedAt: null } }), presentFaultCode);
+  return pageById(
+    input,
+    (query) => db().faultCode.findMany({ ...query, where: { ...query.where, ...aboard, deletedAt: null } }),
+    presentFaultCode,
+  );
 }
 
-export async function createFaultCode(caller: Caller, { editedAt, ...fields }: RouteInput<"createFaultCode">): Promise<FaultCode> {
+export async function createFaultCode(
+  caller: Caller,
+  { editedAt, ...fields }: RouteInput<"createFaultCode">,
+): Promise<FaultCode> {
   const { vesselId } = await requireEquipment(caller, fields.equipmentId, "editLedger");
   return presentFaultCode(await db().faultCode.create({ data: { ...fields, vesselId } }));
 }
@@ -23,12 +30,18 @@ export async function getFaultCode(caller: Caller, { id }: RouteInput<"getFaultC
   return presentFaultCode(await requireFaultCode(caller, id, "read"));
 }
 
-export async function updateFaultCode(caller: Caller, { id, editedAt, ...fields }: RouteInput<"updateFaultCode">): Promise<FaultCode> {
+export async function updateFaultCode(
+  caller: Caller,
+  { id, editedAt, ...fields }: RouteInput<"updateFaultCode">,
+): Promise<FaultCode> {
   const row = await requireFaultCode(caller, id, "editLedger");
   return presentFaultCode(await db().faultCode.update({ where: { id }, data: winningFields(row, fields, editedAt) }));
 }
 
-export async function deleteFaultCode(caller: Caller, { id }: RouteInput<"deleteFaultCode">): Promise<Record<string, never>> {
+export async function deleteFaultCode(
+  caller: Caller,
+  { id }: RouteInput<"deleteFaultCode">,
+): Promise<Record<string, never>> {
   await requireFaultCode(caller, id, "editLedger");
   await db().faultCode.update({ where: { id }, data: { deletedAt: new Date() } });
   return {};

@@ -1,5 +1,15 @@
 import { randomUUID } from "node:crypto";
-import { addReading, afterCorrection, inTimeOrder, meterOf, RECENT_READINGS, watchFrom, type LoggedReading, type NewReading, type Reading } from "@ledger/shared";
+import {
+  addReading,
+  afterCorrection,
+  inTimeOrder,
+  meterOf,
+  RECENT_READINGS,
+  watchFrom,
+  type LoggedReading,
+  type NewReading,
+  type Reading,
+} from "@ledger/shared";
 import { ApiError } from "../../lib/api-error";
 import { db, type Rows } from "../../lib/database";
 import { presentTask } from "./present";
@@ -13,7 +23,12 @@ export async function logAround(item: Rows.Equipment, at: string): Promise<Readi
   });
   const readings = [
     ...(item.readings as Reading[]),
-    ...before.map(({ id, hours, readAt, meterReplaced }) => ({ id, hours, readAt: readAt.toISOString(), meterReplaced })),
+    ...before.map(({ id, hours, readAt, meterReplaced }) => ({
+      id,
+      hours,
+      readAt: readAt.toISOString(),
+      meterReplaced,
+    })),
   ];
   return inTimeOrder([...new Map(readings.map((reading) => [reading.id, reading])).values()]);
 }

@@ -20,12 +20,22 @@ const presentQrAccess = (row: Rows.QrAccess): QrAccess => ({
 const requireQrAccess = async (caller: Caller, id: string): Promise<Rows.QrAccess> =>
   (await requireRow(caller, "administer", () => db().qrAccess.findUnique({ where: { id } }))).row;
 
-export async function listQrAccess(caller: Caller, { vesselId, ...paging }: RouteInput<"listQrAccess">): Promise<Page<QrAccess>> {
+export async function listQrAccess(
+  caller: Caller,
+  { vesselId, ...paging }: RouteInput<"listQrAccess">,
+): Promise<Page<QrAccess>> {
   await requireVessel(caller, vesselId, "administer");
-  return pageById(paging, (query) => db().qrAccess.findMany({ ...query, where: { ...query.where, vesselId } }), presentQrAccess);
+  return pageById(
+    paging,
+    (query) => db().qrAccess.findMany({ ...query, where: { ...query.where, vesselId } }),
+    presentQrAccess,
+  );
 }
 
-export async function createQrAccess(caller: Caller, { expiresInDays, ...fields }: RouteInput<"createQrAccess">): Promise<QrAccess> {
+export async function createQrAccess(
+  caller: Caller,
+  { expiresInDays, ...fields }: RouteInput<"createQrAccess">,
+): Promise<QrAccess> {
   await requireVessel(caller, fields.vesselId, "administer");
   const expiresAt = expiresInDays ? fromNow(expiresInDays * DAY) : null;
   return presentQrAccess(await db().qrAccess.create({ data: { ...fields, token: newToken(), expiresAt } }));

@@ -1,5 +1,17 @@
 import { randomUUID } from "node:crypto";
-import { calendarDate, costHasCurrency, equipmentLabel, id as idSchema, MAX_NOTES, recordIsLocked, BLANK_RECORD, type Capability, type Page, type RouteInput, type ServiceRecord } from "@ledger/shared";
+import {
+  calendarDate,
+  costHasCurrency,
+  equipmentLabel,
+  id as idSchema,
+  MAX_NOTES,
+  recordIsLocked,
+  BLANK_RECORD,
+  type Capability,
+  type Page,
+  type RouteInput,
+  type ServiceRecord,
+} from "@ledger/shared";
 import { requireRow, requireVessel, type Caller } from "../../access";
 import { ApiError, invalid, notFound } from "../../lib/api-error";
 import { db, type Prisma, type Rows } from "../../lib/database";
@@ -29,17 +41,23 @@ async function equipmentNameOf(vesselId: string, id: string | null | undefined):
 export async function addServiceRecord(entry: NewServiceRecord): Promise<ServiceRecord> {
   await requireDocumentsAboard(entry.vesselId, entry.documentIds);
   const equipmentName = await equipmentNameOf(entry.vesselId, entry.equipmentId);
-  return presentServiceRecord(await db().serviceRecord.create({ data: { ...entry, equipmentName, createdAt: new Date() } }));
+  return presentServiceRecord(
+    await db().serviceRecord.create({ data: { ...entry, equipmentName, createdAt: new Date() } }),
+  );
 }
 
 function olderThan(cursor: string | undefined): Prisma.ServiceRecordWhereInput {
   if (!cursor) return {};
   const [date, id] = cursor.split("_");
-  if (!calendarDate.safeParse(date).success || !idSchema.safeParse(id).success) throw invalid("cursor", "validation.invalid");
+  if (!calendarDate.safeParse(date).success || !idSchema.safeParse(id).success)
+    throw invalid("cursor", "validation.invalid");
   return { date: { lte: date }, OR: [{ date: { lt: date } }, { id: { lt: id } }] };
 }
 
-export async function listServiceRecords(caller: Caller, input: RouteInput<"listServiceRecords">): Promise<Page<ServiceRecord>> {
+export async function listServiceRecords(
+  caller: Caller,
+  input: RouteInput<"listServiceRecords">,
+): Promise<Page<ServiceRecord>> {
   const rows = await db().serviceRecord.findMany({
     where: { ...(await requireListAboard(caller, input)), ...olderThan(input.cursor) },
     orderBy: [{ date: "desc" }, { id: "desc" }],
@@ -48,7 +66,10 @@ export async function listServiceRecords(caller: Caller, input: RouteInput<"list
   return toPage(rows, input.limit, presentServiceRecord, ({ date, id }) => `${date}_${id}`);
 }
 
-export async function createServiceRecord(caller: Caller, { editedAt, ...fields }: RouteInput<"createServiceRecord">): Promise<ServiceRecord> {
+export async function createServiceRecord(
+  caller: Caller,
+  { editedAt, ...fields }: RouteInput<"createServiceRecord">,
+): Promise<ServiceRecord> {
   await requireVessel(caller, fields.vesselId, "logService");
   if (fields.equipmentId) await requireEquipmentAboard(fields.vesselId, [fields.equipmentId]);
   return addServiceRecord({ ...fields, createdBy: caller.userId });
@@ -58,7 +79,10 @@ export async function getServiceRecord(caller: Caller, { id }: RouteInput<"getSe
   return presentServiceRecord(await requireRecord(caller, id, "read"));
 }
 
-export async function updateServiceRecord(caller: Caller, { id, editedAt, ...fields }: RouteInput<"updateServiceRecord">): Promise<ServiceRecord> {
+export async function updateServiceRecord(
+  caller: Caller,
+  { id, editedAt, ...fields }: RouteInput<"updateServiceRecord">,
+): Promise<ServiceRecord> {
   const row = await requireRecord(caller, id, "logService");
   if (row.createdBy !== caller.userId) await requireVessel(caller, row.vesselId, "editAnyRecord");
   refuseTombstone(row);
@@ -68,12 +92,18 @@ export async function updateServiceRecord(caller: Caller, { id, editedAt, ...fie
   const won = winningFields(row, fields, editedAt);
   const { equipmentId, documentIds, ...merged } = { ...row, ...won };
   if (!costHasCurrency(merged)) throw invalid("currency", "ledger.needsCurrency");
-  await requireDocumentsAboard(row.vesselId, documentIds.filter((documentId) => !row.documentIds.includes(documentId)));
+  await requireDocumentsAboard(
+    row.vesselId,
+    documentIds.filter((documentId) => !row.documentIds.includes(documentId)),
+  );
   const equipmentName = await equipmentNameOf(row.vesselId, equipmentId);
   return presentServiceRecord(await db().serviceRecord.update({ where: { id }, data: { ...won, equipmentName } }));
 }
 
-export async function addServiceNote(caller: Caller, { id, text, noteId = randomUUID(), editedAt }: RouteInput<"addServiceNote">): Promise<ServiceRecord> {
+export async function addServiceNote(
+  caller: Caller,
+  { id, text, noteId = randomUUID(), editedAt }: RouteInput<"addServiceNote">,
+): Promise<ServiceRecord> {
   const row = await requireRecord(caller, id, "logService");
   refuseTombstone(row);
   const record = presentServiceRecord(row);
@@ -83,7 +113,12 @@ export async function addServiceNote(caller: Caller, { id, text, noteId = random
   return presentServiceRecord(await db().serviceRecord.update({ where: { id }, data }));
 }
 
-export async function deleteServiceRecord(caller: Caller, { id }: RouteInput<"deleteServiceRecord">): Promise<ServiceRecord> {
+export async function deleteServiceRecord(
+  caller: Caller,
+  { id }: RouteInput<"deleteServiceRecord">,
+): Promise<ServiceRecord> {
   const { deletedAt } = await requireRecord(caller, id, "deleteRecord");
-  return presentServiceRecord(await db().serviceRecord.update({ where: { id }, data: { ...BLANK_RECORD, deletedAt: deletedAt ?? new Date() } }));
+  return presentServiceRecord(
+    await db().serviceRecord.update({ where: { id }, data: { ...BLANK_RECORD, deletedAt: deletedAt ?? new Date() } }),
+  );
 }

@@ -1,4 +1,12 @@
-import { dueList, type DueTask, type Reading, type RouteInput, type VesselSummary } from "@ledger/shared";
+import {
+  dueList,
+  orderIsClosed,
+  WORK_ORDER_STATUSES,
+  type DueTask,
+  type Reading,
+  type RouteInput,
+  type VesselSummary,
+} from "@ledger/shared";
 import { requireVessel, type Caller } from "../../access";
 import { db } from "../../lib/database";
 
@@ -28,7 +36,7 @@ export async function getVesselSummary(
   const [equipment, documents, openWorkOrders, maintenance] = await Promise.all([
     db().equipment.count({ where: { vesselId, deletedAt: null } }),
     db().document.count({ where: { vesselId } }),
-    db().workOrder.count({ where: { vesselId, status: { notIn: ["completed", "cancelled"] } } }),
+    db().workOrder.count({ where: { vesselId, status: { notIn: WORK_ORDER_STATUSES.filter(orderIsClosed) } } }),
     dueTasksOf([vesselId], today),
   ]);
   return { counts: { equipment, documents, openWorkOrders }, maintenance };

@@ -1,5 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { hasInterval, typedHoursTime, watchFrom, type Capability, type Page, type RouteInput, type RouteReply, type Task } from "@ledger/shared";
+import {
+  hasInterval,
+  typedHoursTime,
+  watchFrom,
+  type Capability,
+  type Page,
+  type RouteInput,
+  type RouteReply,
+  type Task,
+} from "@ledger/shared";
 import { requireRow, type Caller } from "../../access";
 import { invalid } from "../../lib/api-error";
 import { db, type Rows } from "../../lib/database";
@@ -15,7 +24,11 @@ const requireTask = async (caller: Caller, id: string, capability: Capability): 
 
 export async function listTasks(caller: Caller, input: RouteInput<"listTasks">): Promise<Page<Task>> {
   const aboard = await requireListAboard(caller, input);
-  return pageById(input, (query) => db().maintenanceTask.findMany({ ...query, where: { ...query.where, ...aboard, deletedAt: null } }), presentTask);
+  return pageById(
+    input,
+    (query) => db().maintenanceTask.findMany({ ...query, where: { ...query.where, ...aboard, deletedAt: null } }),
+    presentTask,
+  );
 }
 
 export async function createTask(caller: Caller, { editedAt, ...fields }: RouteInput<"createTask">): Promise<Task> {
@@ -50,8 +63,21 @@ export async function markTaskDone(
 ): Promise<RouteReply<"markTaskDone">> {
   const row = await requireTask(caller, id, "logService");
   const { vesselId, equipmentId, title } = row;
-  await addServiceRecord({ ...fields, id: recordId, vesselId, equipmentId, description: fields.description || title, createdBy: caller.userId });
-  const [task = presentTask(row)] = await markTasksDone(equipmentId, [id], { date: fields.date, hours, readingId: recordId, doneAt, editedAt });
+  await addServiceRecord({
+    ...fields,
+    id: recordId,
+    vesselId,
+    equipmentId,
+    description: fields.description || title,
+    createdBy: caller.userId,
+  });
+  const [task = presentTask(row)] = await markTasksDone(equipmentId, [id], {
+    date: fields.date,
+    hours,
+    readingId: recordId,
+    doneAt,
+    editedAt,
+  });
   return { ...task, serviceRecordId: recordId };
 }
 

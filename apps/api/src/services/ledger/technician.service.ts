@@ -22,7 +22,10 @@ async function requireLiveCode(token: string): Promise<Rows.QrAccess & { vessel:
 }
 
 /** The code hangs where anyone can photograph it, so nothing about money is ever in scope. */
-const documentsInScope = ({ vesselId, scope }: Rows.QrAccess, where: Prisma.DocumentWhereInput = {}): Promise<Rows.Document[]> =>
+const documentsInScope = (
+  { vesselId, scope }: Rows.QrAccess,
+  where: Prisma.DocumentWhereInput = {},
+): Promise<Rows.Document[]> =>
   scope === "specs_docs"
     ? db().document.findMany({
         where: { ...where, vesselId, attachment: false, kind: { notIn: ["invoice", "receipt"] } },
@@ -35,7 +38,10 @@ export async function technicianView(token: string): Promise<TechnicianView> {
   const now = new Date();
   const where = { vesselId: code.vesselId, deletedAt: null };
   const [items, tasks, faultCodes, documents] = await Promise.all([
-    db().equipment.findMany({ where, orderBy: [{ category: "asc" }, { name: "asc" }, { maker: "asc" }, { model: "asc" }] }),
+    db().equipment.findMany({
+      where,
+      orderBy: [{ category: "asc" }, { name: "asc" }, { maker: "asc" }, { model: "asc" }],
+    }),
     db().maintenanceTask.findMany({ where, orderBy: { title: "asc" } }),
     db().faultCode.findMany({ where, orderBy: { code: "asc" } }),
     documentsInScope(code),
@@ -57,7 +63,10 @@ export async function technicianView(token: string): Promise<TechnicianView> {
   } satisfies TechnicianView);
 }
 
-export async function technicianFile(token: string, id: string): Promise<{ fileKey: string; mimeType: string; name: string }> {
+export async function technicianFile(
+  token: string,
+  id: string,
+): Promise<{ fileKey: string; mimeType: string; name: string }> {
   const [document] = await documentsInScope(await requireLiveCode(token), { id });
   if (!document) throw notFound();
   return { fileKey: document.fileKey, mimeType: document.mimeType, name: document.title };

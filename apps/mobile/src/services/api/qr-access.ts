@@ -16,7 +16,10 @@ export const useQrCodes = (vesselId: string): UseQueryResult<QrAccess[]> =>
 
 /** Puts a code that was just made or revoked into its vessel's list. */
 export const keepQrCode = (code: QrAccess): void =>
-  void queryClient.setQueryData<QrAccess[]>(qrKeys.of(code.vesselId), (codes = []) => [...codes.filter(({ id }) => id !== code.id), code]);
+  void queryClient.setQueryData<QrAccess[]>(qrKeys.of(code.vesselId), (codes = []) => [
+    ...codes.filter(({ id }) => id !== code.id),
+    code,
+  ]);
 
 export function qrState({ revokedAt, expiresAt }: QrAccess): "live" | "revoked" | "expired" {
   if (revokedAt) return "revoked";

@@ -23,12 +23,18 @@ export const EquipmentRow = memo(function EquipmentRow({ item }: { item: LedgerR
   const t = useWords();
   const go = useGo();
   const formats = useFormats();
-  const detail = [item.compartment, item.serial, item.runHours !== null && hoursText(item.runHours, t, formats)];
+  const make = equipmentLabel({ ...item, name: "" });
+  const detail = [
+    item.name && make,
+    item.compartment,
+    item.serial,
+    item.runHours !== null && hoursText(item.runHours, t, formats),
+  ];
   return (
     <ListRow
       card
       icon={ICONS[item.category]}
-      title={equipmentLabel(item)}
+      title={item.name || make}
       detail={detail.filter(Boolean).join(" · ") || t(`equipment.categories.${item.category}`)}
       unsent={item.unsent}
       onPress={() => go.navigate("EquipmentDetail", { vesselId: item.vesselId, equipmentId: item.id })}

@@ -22,7 +22,12 @@ export function FluidFields() {
           </Column>
         </Line>
       ))}
-      <Button look="secondary" icon="add" label={t("items.addFluid")} onPress={() => append({ fluid: "", litres: null })} />
+      <Button
+        look="secondary"
+        icon="add"
+        label={t("items.addFluid")}
+        onPress={() => append({ fluid: "", litres: null })}
+      />
     </Panel>
   );
 }

@@ -15,7 +15,10 @@ const READINGS_SHOWN = 3;
 const readingForm = (meter: number | null) =>
   z
     .object({ hours, reason: z.enum(REASONS).nullable() })
-    .refine((typed) => typed.reason !== null || typed.hours >= (meter ?? 0), { path: ["hours"], error: "items.hours.lower" });
+    .refine((typed) => typed.reason !== null || typed.hours >= (meter ?? 0), {
+      path: ["hours"],
+      error: "items.hours.lower",
+    });
 
 export function HoursSheet({ item, onClose }: { item: Equipment; onClose(): void }) {
   const t = useWords();
@@ -23,9 +26,18 @@ export function HoursSheet({ item, onClose }: { item: Equipment; onClose(): void
   const tasks = useRows("tasks");
   const form = useSchemaForm(readingForm(item.runHours), { reason: null });
   const chosen = useWatch({ control: form.control, name: "reason" });
-  const latest = item.readings.slice(-READINGS_SHOWN).reverse().map((reading) =>
-    [hoursText(reading.hours, t, formats), formats.moment(reading.readAt), reading.meterReplaced && t("items.hours.meterReplaced")].filter(Boolean).join(" · "),
-  );
+  const latest = item.readings
+    .slice(-READINGS_SHOWN)
+    .reverse()
+    .map((reading) =>
+      [
+        hoursText(reading.hours, t, formats),
+        formats.moment(reading.readAt),
+        reading.meterReplaced && t("items.hours.meterReplaced"),
+      ]
+        .filter(Boolean)
+        .join(" · "),
+    );
 
   async function save({ hours, reason }: z.output<ReturnType<typeof readingForm>>): Promise<void> {
     await saveEdit(logRunHoursEdit(item, tasks, { hours, ...(reason && { [reason]: true }) }, newStamp()));
@@ -45,7 +57,13 @@ export function HoursSheet({ item, onClose }: { item: Equipment; onClose(): void
       {item.runHours !== null && (
         <Captioned>
           {REASONS.map((reason) => (
-            <CheckRow key={reason} label={t(`items.hours.${reason}`)} detail={t(`items.hours.${reason}Hint`)} checked={chosen === reason} onChange={(checked) => choose(checked ? reason : null)} />
+            <CheckRow
+              key={reason}
+              label={t(`items.hours.${reason}`)}
+              detail={t(`items.hours.${reason}Hint`)}
+              checked={chosen === reason}
+              onChange={(checked) => choose(checked ? reason : null)}
+            />
           ))}
         </Captioned>
       )}

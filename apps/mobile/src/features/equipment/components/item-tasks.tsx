@@ -26,12 +26,26 @@ export function ItemTasks({ item }: { item: Equipment }) {
       {!tasks.length && <Blank icon="calendar-outline" message={t("upkeep.none")} />}
       <FirstRows rows={tasks}>
         {(task) => (
-          <ListRow card key={task.id} title={task.title} detail={intervalText(task, t, formats.number)} unsent={task.unsent} onPress={() => go.navigate("Task", { vesselId, taskId: task.id })}>
+          <ListRow
+            card
+            key={task.id}
+            title={task.title}
+            detail={intervalText(task, t, formats.number)}
+            unsent={task.unsent}
+            onPress={() => go.navigate("Task", { vesselId, taskId: task.id })}
+          >
             <DueStatus state={task} />
           </ListRow>
         )}
       </FirstRows>
-      {mayEdit && <Button look="secondary" icon="add" label={t("upkeep.add")} onPress={() => go.navigate("TaskForm", { vesselId, equipmentId })} />}
+      {mayEdit && (
+        <Button
+          look="secondary"
+          icon="add"
+          label={t("upkeep.add")}
+          onPress={() => go.navigate("TaskForm", { vesselId, equipmentId })}
+        />
+      )}
     </>
   );
 }

@@ -9,6 +9,9 @@ const same = (a: string, b: string): boolean => a.trim().toLowerCase() === b.tri
 export function SerialWarning({ id, maker, serial }: { id?: string; maker: string; serial: string }) {
   const t = useWords();
   const items = useRows("equipment");
-  const twin = serial.trim() && items.find((other) => other.id !== id && same(other.serial, serial) && same(other.maker, maker));
-  return twin ? <Notice tone="warning" message={t("equipment.duplicateSerial", { item: equipmentLabel(twin) })} /> : null;
+  const twin =
+    serial.trim() && items.find((other) => other.id !== id && same(other.serial, serial) && same(other.maker, maker));
+  return twin ? (
+    <Notice tone="warning" message={t("equipment.duplicateSerial", { item: equipmentLabel(twin) })} />
+  ) : null;
 }

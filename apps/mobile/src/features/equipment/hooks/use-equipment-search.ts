@@ -14,14 +14,20 @@ export function useEquipmentSearch(items: Item[], category: EquipmentCategory | 
     return items
       .map((item) => {
         const label = equipmentLabel(item);
-        return { item, label, text: [label, item.serial, item.specNumber, item.compartment].map(foldForSearch).join("\n") };
+        return {
+          item,
+          label,
+          text: [label, item.serial, item.specNumber, item.compartment].map(foldForSearch).join("\n"),
+        };
       })
       .sort((a, b) => compare(a.label, b.label));
   }, [items, language]);
   return useMemo(() => {
     const words = typed.split(/\s+/).map(foldForSearch);
     return index
-      .filter(({ item, text }) => (!category || item.category === category) && words.every((word) => text.includes(word)))
+      .filter(
+        ({ item, text }) => (!category || item.category === category) && words.every((word) => text.includes(word)),
+      )
       .map(({ item }) => item);
   }, [index, category, typed]);
 }

@@ -2,6 +2,7 @@ import { equipmentFacts, equipmentLabel } from "@ledger/shared";
 import { useState } from "react";
 import { FactGrid, GonePage } from "@/components/ledger-parts";
 import { ask, Button, Chips, Column, Fact, IconButton, Line, Page, Panel, Tag } from "@/components/ui";
+import { EquipmentDocuments } from "@/features/documents";
 import { ItemRecords } from "@/features/history";
 import { useWords } from "@/i18n";
 import { useFormats } from "@/i18n/use-formats";
@@ -31,11 +32,16 @@ export function EquipmentDetailScreen() {
   const mayEdit = useMay("editLedger");
   const [tab, setTab] = useState<(typeof TABS)[number]["value"]>("tasks");
   const [logging, setLogging] = useState(false);
-  if (!item) return <GonePage title={t("common.tabs.equipment")} />;
+  if (!item) return <GonePage title={t("items.equipment")} />;
   const name = equipmentLabel(item);
 
   const remove = async (): Promise<void> => {
-    const question = { title: t("items.deleteTitle", { name }), body: t("items.deleteBody"), yes: t("common.delete"), danger: true };
+    const question = {
+      title: t("items.deleteTitle", { name }),
+      body: t("items.deleteBody"),
+      yes: t("common.delete"),
+      danger: true,
+    };
     if (!(await ask(question))) return;
     await saveEdit(deleteEquipmentEdit(item, tasks, faultCodes));
     go.goBack();
@@ -43,16 +49,26 @@ export function EquipmentDetailScreen() {
 
   return (
     <Page
-      title={name}
+      title={item.name || name}
       actions={
         mayEdit && (
           <>
-            <IconButton icon="create-outline" label={t("common.edit")} onPress={() => go.navigate("EquipmentForm", { vesselId, equipmentId })} />
+            <IconButton
+              icon="create-outline"
+              label={t("common.edit")}
+              onPress={() => go.navigate("EquipmentForm", { vesselId, equipmentId })}
+            />
             <IconButton icon="trash-outline" label={t("common.delete")} onPress={remove} />
           </>
         )
       }
-      footer={<Button icon="pulse-outline" label={t("items.diagnose")} onPress={() => go.navigate("NewDiagnosis", { vesselId, equipmentId })} />}
+      footer={
+        <Button
+          icon="pulse-outline"
+          label={t("items.diagnose")}
+          onPress={() => go.navigate("NewDiagnosis", { vesselId, equipmentId })}
+        />
+      }
     >
       <SerialWarning id={item.id} maker={item.maker} serial={item.serial} />
       <Panel>
@@ -63,10 +79,21 @@ export function EquipmentDetailScreen() {
         )}
         <FactGrid facts={equipmentFacts(item, t, formats)} />
         <Fact label={t("items.notes")} value={item.notes} />
-        <Button look="secondary" icon="speedometer-outline" label={t("items.hours.log")} onPress={() => setLogging(true)} />
+        <Button
+          look="secondary"
+          icon="speedometer-outline"
+          label={t("items.hours.log")}
+          onPress={() => setLogging(true)}
+        />
       </Panel>
-      <Chips label={name} choices={TABS.map(({ value, words }) => ({ value, label: t(words) }))} isChosen={(value) => value === tab} onChoose={setTab} />
+      <Chips
+        label={name}
+        choices={TABS.map(({ value, words }) => ({ value, label: t(words) }))}
+        isChosen={(value) => value === tab}
+        onChoose={setTab}
+      />
       <Column>
+        {tab === "documents" && <EquipmentDocuments equipmentId={equipmentId} />}
         {tab === "tasks" && <ItemTasks item={item} />}
         {tab === "faultCodes" && <ItemFaultCodes item={item} />}
         {tab === "records" && <ItemRecords equipmentId={equipmentId} />}

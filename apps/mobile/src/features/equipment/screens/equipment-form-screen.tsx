@@ -11,13 +11,28 @@ import { newStamp } from "@/services/offline/stamp";
 import { FluidFields } from "../components/fluid-fields";
 import { SerialWarning } from "../components/serial-warning";
 
-const BLANK = { name: "", maker: "", model: "", serial: "", specNumber: "", compartment: "", installDate: null, runHours: null, fluidCapacities: [], notes: "" };
+const BLANK = {
+  name: "",
+  maker: "",
+  model: "",
+  serial: "",
+  specNumber: "",
+  compartment: "",
+  installDate: null,
+  runHours: null,
+  fluidCapacities: [],
+  notes: "",
+};
 
 export function EquipmentFormScreen() {
   const t = useWords();
   const { vesselId, equipmentId } = useParams<"EquipmentForm">();
   const item = useRow("equipment", equipmentId);
-  return equipmentId && !item ? <GonePage title={t("items.edit")} /> : <EquipmentForm vesselId={vesselId} item={item} />;
+  return equipmentId && !item ? (
+    <GonePage title={t("items.edit")} />
+  ) : (
+    <EquipmentForm vesselId={vesselId} item={item} />
+  );
 }
 
 function EquipmentForm({ vesselId, item }: { vesselId: string; item?: Equipment }) {
@@ -39,7 +54,8 @@ function EquipmentForm({ vesselId, item }: { vesselId: string; item?: Equipment 
 
   function fillUnknown(): void {
     for (const name of ["maker", "model"] as const) {
-      if (!form.getValues(name).trim()) form.setValue(name, t("items.unknown"), { shouldDirty: true, shouldValidate: true });
+      if (!form.getValues(name).trim())
+        form.setValue(name, t("items.unknown"), { shouldDirty: true, shouldValidate: true });
     }
   }
 
@@ -52,7 +68,12 @@ function EquipmentForm({ vesselId, item }: { vesselId: string; item?: Equipment 
         {!(maker && model) && <Button look="quiet" label={t("items.useUnknown")} onPress={fillUnknown} />}
         <FormText name="serial" label={t("equipment.fields.serial")} autoCapitalize="characters" autoCorrect={false} />
         <SerialWarning id={item?.id} maker={maker} serial={form.isSaving() ? "" : (serial ?? "")} />
-        <FormText name="specNumber" label={t("equipment.fields.specNumber")} autoCapitalize="characters" autoCorrect={false} />
+        <FormText
+          name="specNumber"
+          label={t("equipment.fields.specNumber")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
       </Panel>
       <Panel title={t("items.aboard")} icon="boat-outline">
         <FormText name="name" label={t("items.name")} hint={t("items.nameHint")} />

@@ -18,7 +18,10 @@ export function EquipmentTab() {
   const [category, setCategory] = useState<EquipmentCategory | null>(null);
   const found = useEquipmentSearch(items, category, search);
   const aboard = useMemo(() => new Set(items.map((item) => item.category)), [items]);
-  const choices = EQUIPMENT_CATEGORIES.filter((value) => aboard.has(value) || value === category).map((value) => ({ value, label: t(`equipment.categories.${value}`) }));
+  const choices = EQUIPMENT_CATEGORIES.filter((value) => aboard.has(value) || value === category).map((value) => ({
+    value,
+    label: t(`equipment.categories.${value}`),
+  }));
 
   function showAll(): void {
     setSearch("");
@@ -32,8 +35,21 @@ export function EquipmentTab() {
       header={
         items.length > 0 && (
           <>
-            <Input bare label={t("items.search")} value={search} onChangeText={setSearch} autoCapitalize="none" autoCorrect={false} />
-            <Chips<EquipmentCategory | null> scroll label={t("equipment.fields.category")} choices={[{ value: null, label: t("common.all") }, ...choices]} isChosen={(value) => value === category} onChoose={setCategory} />
+            <Input
+              bare
+              label={t("items.search")}
+              value={search}
+              onChangeText={setSearch}
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+            <Chips<EquipmentCategory | null>
+              scroll
+              label={t("equipment.fields.category")}
+              choices={[{ value: null, label: t("common.all") }, ...choices]}
+              isChosen={(value) => value === category}
+              onChoose={setCategory}
+            />
           </>
         )
       }
@@ -46,7 +62,11 @@ export function EquipmentTab() {
           <Blank icon="construct-outline" message={t("items.none")} />
         )
       }
-      footer={mayEdit && <Button icon="add" label={t("items.add")} onPress={() => go.navigate("EquipmentForm", { vesselId })} />}
+      footer={
+        mayEdit && (
+          <Button icon="add" label={t("items.add")} onPress={() => go.navigate("EquipmentForm", { vesselId })} />
+        )
+      }
     />
   );
 }

@@ -5,7 +5,12 @@ import { ask, IconButton, Text } from "@/components/ui";
 import { useWords } from "@/i18n";
 import { useGo, useParams } from "@/lib/screens";
 import { saveEdit, useRow } from "@/services/offline";
-import { createFaultCodeEdit, deleteFaultCodeEdit, updateFaultCodeEdit, type FaultCodeValues } from "@/services/offline/ledger-edits";
+import {
+  createFaultCodeEdit,
+  deleteFaultCodeEdit,
+  updateFaultCodeEdit,
+  type FaultCodeValues,
+} from "@/services/offline/ledger-edits";
 import { newStamp } from "@/services/offline/stamp";
 
 export function FaultCodeFormScreen() {
@@ -13,7 +18,11 @@ export function FaultCodeFormScreen() {
   const { equipmentId, faultCodeId } = useParams<"FaultCodeForm">();
   const item = useRow("equipment", equipmentId);
   const code = useRow("faultCodes", faultCodeId);
-  return !item || (faultCodeId && !code) ? <GonePage title={t("items.codes.edit")} /> : <FaultCodeForm item={item} code={code} />;
+  return !item || (faultCodeId && !code) ? (
+    <GonePage title={t("items.codes.edit")} />
+  ) : (
+    <FaultCodeForm item={item} code={code} />
+  );
 }
 
 function FaultCodeForm({ item, code }: { item: Equipment; code?: FaultCode }) {
@@ -22,12 +31,15 @@ function FaultCodeForm({ item, code }: { item: Equipment; code?: FaultCode }) {
   const form = useSchemaForm(faultCodeFields, code ?? { code: "", meaning: "" });
 
   async function save(values: FaultCodeValues): Promise<void> {
-    await (code ? saveEdit(updateFaultCodeEdit(code, form.changed(values))) : saveEdit(createFaultCodeEdit(item, values, newStamp())));
+    await (code
+      ? saveEdit(updateFaultCodeEdit(code, form.changed(values)))
+      : saveEdit(createFaultCodeEdit(item, values, newStamp())));
     go.goBack();
   }
 
   async function remove(doomed: FaultCode): Promise<void> {
-    if (!(await ask({ title: t("items.deleteTitle", { name: doomed.code }), yes: t("common.delete"), danger: true }))) return;
+    if (!(await ask({ title: t("items.deleteTitle", { name: doomed.code }), yes: t("common.delete"), danger: true })))
+      return;
     await saveEdit(deleteFaultCodeEdit(doomed));
     go.goBack();
   }

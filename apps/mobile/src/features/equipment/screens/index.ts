@@ -20,7 +20,11 @@ declare module "@/lib/screens" {
 export const equipmentScreens: ScreenEntry[] = [
   { name: "EquipmentDetail", component: EquipmentDetailScreen, path: "vessels/:vesselId/equipment/:equipmentId" },
   { name: "EquipmentForm", component: EquipmentFormScreen, path: "vessels/:vesselId/equipment-form" },
-  { name: "FaultCodeForm", component: FaultCodeFormScreen, path: "vessels/:vesselId/equipment/:equipmentId/fault-code" },
+  {
+    name: "FaultCodeForm",
+    component: FaultCodeFormScreen,
+    path: "vessels/:vesselId/equipment/:equipmentId/fault-code",
+  },
   { name: "Task", component: TaskScreen, path: "vessels/:vesselId/tasks/:taskId" },
   { name: "TaskForm", component: TaskFormScreen, path: "vessels/:vesselId/equipment/:equipmentId/task" },
   { name: "TaskDone", component: TaskDoneScreen, path: "vessels/:vesselId/tasks/:taskId/done" },

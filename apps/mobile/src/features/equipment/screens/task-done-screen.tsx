@@ -1,4 +1,12 @@
-import { doneReadingTime, equipmentLabel, hoursText, readingAt, taskDoneFields, type Equipment, type Task } from "@ledger/shared";
+import {
+  doneReadingTime,
+  equipmentLabel,
+  hoursText,
+  readingAt,
+  taskDoneFields,
+  type Equipment,
+  type Task,
+} from "@ledger/shared";
 import { useWatch } from "react-hook-form";
 import { FormDate, FormNumber, FormPage, FormText, useSchemaForm } from "@/components/form";
 import { GonePage } from "@/components/ledger-parts";
@@ -14,7 +22,8 @@ import { newStamp, nowInstant } from "@/services/offline/stamp";
 import { useAccount } from "@/store/account-store";
 
 /** Work done today was done by now; on an earlier day, by that day's end on the device's own clock. */
-const doneAtOf = (date: string, now: string): string => (date < today() ? new Date(`${date}T23:59:59.999`).toISOString() : now);
+const doneAtOf = (date: string, now: string): string =>
+  date < today() ? new Date(`${date}T23:59:59.999`).toISOString() : now;
 
 export function TaskDoneScreen() {
   const t = useWords();
@@ -28,7 +37,12 @@ function TaskDoneForm({ task, item }: { task: Task; item: Equipment }) {
   const go = useGo();
   const formats = useFormats();
   const userId = useAccount(({ user }) => user?.id ?? "");
-  const form = useSchemaForm(taskDoneFields, { date: today(), hours: null, description: task.title, ...useBlankBill() });
+  const form = useSchemaForm(taskDoneFields, {
+    date: today(),
+    hours: null,
+    description: task.title,
+    ...useBlankBill(),
+  });
   const date = useWatch({ control: form.control, name: "date" });
   const fallback = date === today() ? item.runHours : null;
 
@@ -38,8 +52,10 @@ function TaskDoneForm({ task, item }: { task: Task; item: Equipment }) {
     const now = nowInstant();
     const doneAt = doneAtOf(values.date, now);
     // Offline, the server's refusal would come weeks later.
-    const before = typeof hours === "number" && readingAt(item.readings, doneReadingTime(item.readings, hours, doneAt, now));
-    if (before && hours < before.hours) return form.setError("hours", { message: t("ledger.hoursLower", { hours: before.hours }) });
+    const before =
+      typeof hours === "number" && readingAt(item.readings, doneReadingTime(item.readings, hours, doneAt, now));
+    if (before && hours < before.hours)
+      return form.setError("hours", { message: t("ledger.hoursLower", { hours: before.hours }) });
     await saveEdit(markTaskDoneEdit(task, item, { ...values, doneAt }, userId, newStamp()));
     toast(t("upkeep.recorded"));
     go.goBack();
@@ -50,7 +66,12 @@ function TaskDoneForm({ task, item }: { task: Task; item: Equipment }) {
       <Fact label={equipmentLabel(item)} value={task.title} />
       <FormDate name="date" label={t("history.date")} />
       {task.intervalHours !== null && (
-        <FormNumber name="hours" label={t("items.hours.reading")} hint={t("upkeep.hoursHint")} placeholder={fallback === null ? undefined : hoursText(fallback, t, formats)} />
+        <FormNumber
+          name="hours"
+          label={t("items.hours.reading")}
+          hint={t("upkeep.hoursHint")}
+          placeholder={fallback === null ? undefined : hoursText(fallback, t, formats)}
+        />
       )}
       <FormText name="description" label={t("history.description")} multiline />
       <BillFields />

@@ -9,7 +9,16 @@ import { saveEdit, useRow } from "@/services/offline";
 import { createTaskEdit, updateTaskEdit, type TaskValues } from "@/services/offline/ledger-edits";
 import { newStamp, nowInstant } from "@/services/offline/stamp";
 
-const BLANK = { title: "", intervalHours: null, intervalMonths: null, torqueSpecs: "", partNumbers: [], procedure: "", lastDoneDate: null, lastDoneHours: null };
+const BLANK = {
+  title: "",
+  intervalHours: null,
+  intervalMonths: null,
+  torqueSpecs: "",
+  partNumbers: [],
+  procedure: "",
+  lastDoneDate: null,
+  lastDoneHours: null,
+};
 
 export function TaskFormScreen() {
   const t = useWords();
@@ -25,7 +34,15 @@ function PartNumbersField() {
   // The fault is that of one line, or of the list as a whole.
   const error = [fieldState.error].flat().find(Boolean)?.message;
   return (
-    <Input multiline label={t("ledger.task.partNumbers")} hint={t("upkeep.onePerLine")} autoCorrect={false} value={field.value.join("\n")} onChangeText={(text) => field.onChange(text.split("\n"))} error={error} />
+    <Input
+      multiline
+      label={t("ledger.task.partNumbers")}
+      hint={t("upkeep.onePerLine")}
+      autoCorrect={false}
+      value={field.value.join("\n")}
+      onChangeText={(text) => field.onChange(text.split("\n"))}
+      error={error}
+    />
   );
 }
 
@@ -35,7 +52,9 @@ function TaskForm({ item, task }: { item: Equipment; task?: Task }) {
   const form = useSchemaForm(wholeTaskFields, task ?? BLANK);
 
   async function save(values: TaskValues): Promise<void> {
-    await (task ? saveEdit(updateTaskEdit(task, item, form.changed(values), nowInstant())) : saveEdit(createTaskEdit(item, values, newStamp())));
+    await (task
+      ? saveEdit(updateTaskEdit(task, item, form.changed(values), nowInstant()))
+      : saveEdit(createTaskEdit(item, values, newStamp())));
     go.goBack();
   }
 

@@ -22,7 +22,12 @@ export function TaskScreen() {
   const equipmentId = item.id;
 
   const remove = async (): Promise<void> => {
-    const question = { title: t("items.deleteTitle", { name: task.title }), body: t("upkeep.deleteBody"), yes: t("common.delete"), danger: true };
+    const question = {
+      title: t("items.deleteTitle", { name: task.title }),
+      body: t("upkeep.deleteBody"),
+      yes: t("common.delete"),
+      danger: true,
+    };
     if (!(await ask(question))) return;
     await saveEdit(deleteTaskEdit(task));
     go.goBack();
@@ -34,14 +39,31 @@ export function TaskScreen() {
       actions={
         mayEdit && (
           <>
-            <IconButton icon="create-outline" label={t("common.edit")} onPress={() => go.navigate("TaskForm", { vesselId, equipmentId, taskId })} />
+            <IconButton
+              icon="create-outline"
+              label={t("common.edit")}
+              onPress={() => go.navigate("TaskForm", { vesselId, equipmentId, taskId })}
+            />
             <IconButton icon="trash-outline" label={t("common.delete")} onPress={remove} />
           </>
         )
       }
-      footer={<Button icon="checkmark" label={t("upkeep.markDone")} onPress={() => go.navigate("TaskDone", { vesselId, taskId })} />}
+      footer={
+        <Button
+          icon="checkmark"
+          label={t("upkeep.markDone")}
+          onPress={() => go.navigate("TaskDone", { vesselId, taskId })}
+        />
+      }
     >
-      <ListRow card icon="construct-outline" title={equipmentLabel(item)} detail={item.compartment} unsent={task.unsent} onPress={() => go.navigate("EquipmentDetail", { vesselId, equipmentId })} />
+      <ListRow
+        card
+        icon="construct-outline"
+        title={equipmentLabel(item)}
+        detail={item.compartment}
+        unsent={task.unsent}
+        onPress={() => go.navigate("EquipmentDetail", { vesselId, equipmentId })}
+      />
       <Panel>
         <DueStatus state={dueState(task, item, today)} />
         <FactGrid facts={taskFacts(task, t, formats)} />

@@ -1,7 +1,9 @@
 import type { ServiceRecord } from "@ledger/shared";
 import { getLocales } from "expo-localization";
+import { useController } from "react-hook-form";
 import { FormNumber, FormText } from "@/components/form";
 import { Column, Line } from "@/components/ui";
+import { AttachmentPicker } from "@/features/documents";
 import { useWords } from "@/i18n";
 import { useRecords } from "../hooks/use-records";
 
@@ -14,6 +16,7 @@ export function useBlankBill(): Pick<ServiceRecord, "vendor" | "cost" | "currenc
 /** Who did the work, what it cost, and the papers for it. */
 export function BillFields() {
   const t = useWords();
+  const { field: attached } = useController({ name: "documentIds" });
   return (
     <>
       <FormText name="vendor" label={t("history.vendor")} />
@@ -22,9 +25,16 @@ export function BillFields() {
           <FormNumber name="cost" label={t("history.cost")} exact />
         </Column>
         <Column grow style={{ flex: 2 }}>
-          <FormText name="currency" label={t("history.currency")} autoCapitalize="characters" autoCorrect={false} maxLength={3} />
+          <FormText
+            name="currency"
+            label={t("history.currency")}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={3}
+          />
         </Column>
       </Line>
+      <AttachmentPicker documentIds={attached.value} onChange={attached.onChange} />
     </>
   );
 }

@@ -16,8 +16,15 @@ export function ItemRecords({ equipmentId }: { equipmentId: string }) {
   return (
     <>
       {!records.length && <Blank icon="git-commit-outline" message={t("history.none")} />}
-      <Button look="secondary" icon="add" label={t("history.add")} onPress={() => go.navigate("RecordForm", { vesselId, equipmentId })} />
-      <FirstRows rows={records}>{(record) => <RecordRow key={record.id} record={record} lead={formats.date(record.date)} />}</FirstRows>
+      <Button
+        look="secondary"
+        icon="add"
+        label={t("history.add")}
+        onPress={() => go.navigate("RecordForm", { vesselId, equipmentId })}
+      />
+      <FirstRows rows={records}>
+        {(record) => <RecordRow key={record.id} record={record} lead={formats.date(record.date)} />}
+      </FirstRows>
     </>
   );
 }

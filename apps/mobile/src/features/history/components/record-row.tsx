@@ -13,11 +13,28 @@ export const RecordRow = memo(function RecordRow({ record, lead }: { record: His
   const formats = useFormats();
   const cost = useCostText()(record);
   const { id, vesselId, description, vendor, documentIds, noteStamps, deletedAt, unsent } = record;
-  if (deletedAt) return <ListRow card icon="trash-outline" title={t("history.deletedOn", { date: formats.day(deletedAt) })} detail={lead} unsent={unsent} />;
+  if (deletedAt)
+    return (
+      <ListRow
+        card
+        icon="trash-outline"
+        title={t("history.deletedOn", { date: formats.day(deletedAt) })}
+        detail={lead}
+        unsent={unsent}
+      />
+    );
   const tags = [
     cost && <Tag key="cost" label={cost} tone="info" />,
-    documentIds.length > 0 && <Tag key="files" icon="attach" label={t("history.attachmentCount", { count: documentIds.length })} />,
-    noteStamps.length > 0 && <Tag key="notes" icon="chatbox-outline" label={t("history.noteCount", { count: new Set(noteStamps.map((stamp) => stamp.id)).size })} />,
+    documentIds.length > 0 && (
+      <Tag key="files" icon="attach" label={t("history.attachmentCount", { count: documentIds.length })} />
+    ),
+    noteStamps.length > 0 && (
+      <Tag
+        key="notes"
+        icon="chatbox-outline"
+        label={t("history.noteCount", { count: new Set(noteStamps.map((stamp) => stamp.id)).size })}
+      />
+    ),
   ].filter(Boolean);
   return (
     <ListRow

@@ -40,7 +40,10 @@ export function HistoryScreen() {
     ListEmptyComponent: <Blank icon="git-commit-outline" message={t("history.none")} />,
   };
   return (
-    <PageFrame title={t("history.title")} footer={<Button icon="add" label={t("history.add")} onPress={() => go.navigate("RecordForm", { vesselId })} />}>
+    <PageFrame
+      title={t("history.title")}
+      footer={<Button icon="add" label={t("history.add")} onPress={() => go.navigate("RecordForm", { vesselId })} />}
+    >
       <Timeline
         key={String(helm)}
         data={records}

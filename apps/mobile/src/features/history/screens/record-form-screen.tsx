@@ -31,7 +31,9 @@ function RecordForm({ record }: { record?: ServiceRecord }) {
   const item = useRow("equipment", chosenId);
 
   async function save(values: RecordValues): Promise<void> {
-    await (record ? saveEdit(updateServiceRecordEdit(record, form.changed(values))) : saveEdit(createServiceRecordEdit(vesselId, item, values, userId, newStamp())));
+    await (record
+      ? saveEdit(updateServiceRecordEdit(record, form.changed(values)))
+      : saveEdit(createServiceRecordEdit(vesselId, item, values, userId, newStamp())));
     go.goBack();
   }
 
@@ -39,7 +41,12 @@ function RecordForm({ record }: { record?: ServiceRecord }) {
     <FormPage title={t(record ? "history.edit" : "history.add")} form={form} onSubmit={save}>
       <FormText name="description" label={t("history.description")} multiline />
       <FormDate name="date" label={t("history.date")} />
-      <EquipmentPicker label={t("common.tabs.equipment")} noneLabel={t("history.wholeVessel")} chosenIds={chosenId ? [chosenId] : []} onChange={([id = null]) => form.setValue("equipmentId", id, { shouldDirty: true })} />
+      <EquipmentPicker
+        label={t("items.equipment")}
+        noneLabel={t("history.wholeVessel")}
+        chosenIds={chosenId ? [chosenId] : []}
+        onChange={([id = null]) => form.setValue("equipmentId", id, { shouldDirty: true })}
+      />
       <BillFields />
       <Text variant="small" ink="muted">
         {t("history.lockHint")}

@@ -1,11 +1,12 @@
 import { equipmentLabel, recordIsLocked, type LedgerFact } from "@ledger/shared";
 import { FactGrid, GonePage } from "@/components/ledger-parts";
 import { ask, Blank, IconButton, Line, Notice, Page, Panel, Tag, Text } from "@/components/ui";
+import { AttachedDocuments } from "@/features/documents";
 import { useWords } from "@/i18n";
 import { useFormats } from "@/i18n/use-formats";
 import { useGo, useParams } from "@/lib/screens";
 import { useMay } from "@/services/api/vessels";
-import { saveEdit, useRow, useRows } from "@/services/offline";
+import { saveEdit, useRow } from "@/services/offline";
 import { deleteServiceRecordEdit } from "@/services/offline/ledger-edits";
 import { nowInstant } from "@/services/offline/stamp";
 import { useAccount } from "@/store/account-store";
@@ -20,7 +21,6 @@ export function RecordScreen() {
   const { vesselId, recordId } = useParams<"ServiceRecord">();
   const record = useRow("serviceRecords", recordId);
   const item = useRow("equipment", record?.equipmentId);
-  const documents = useRows("documents");
   const userId = useAccount(({ user }) => user?.id);
   const [mayEditAny, mayDelete] = [useMay("editAnyRecord"), useMay("deleteRecord")];
   const title = t("history.record");
@@ -33,18 +33,24 @@ export function RecordScreen() {
     );
   }
   const locked = recordIsLocked(record.createdAt, new Date(nowInstant()));
-  const attached = record.documentIds.filter((id) => documents.some((document) => document.id === id));
-  const lost = record.documentIds.length - attached.length;
   const facts: LedgerFact[] = [
     [t("history.date"), formats.date(record.date)],
-    [t("common.tabs.equipment"), item ? equipmentLabel(item) : record.equipmentId ? record.equipmentName : t("history.wholeVessel")],
+    [
+      t("items.equipment"),
+      item ? equipmentLabel(item) : record.equipmentId ? record.equipmentName : t("history.wholeVessel"),
+    ],
     [t("history.vendor"), record.vendor],
     [t("history.cost"), costText(record)],
     [t("history.entered"), formats.moment(record.createdAt)],
   ];
 
   const remove = async (): Promise<void> => {
-    const question = { title: t("history.deleteTitle"), body: t("history.deleteBody"), yes: t("common.delete"), danger: true };
+    const question = {
+      title: t("history.deleteTitle"),
+      body: t("history.deleteBody"),
+      yes: t("common.delete"),
+      danger: true,
+    };
     if (!(await ask(question))) return;
     await saveEdit(deleteServiceRecordEdit(record, nowInstant()));
     go.goBack();
@@ -55,7 +61,13 @@ export function RecordScreen() {
       title={title}
       actions={
         <>
-          {!locked && (mayEditAny || record.createdBy === userId) && <IconButton icon="create-outline" label={t("common.edit")} onPress={() => go.navigate("RecordForm", { vesselId, recordId })} />}
+          {!locked && (mayEditAny || record.createdBy === userId) && (
+            <IconButton
+              icon="create-outline"
+              label={t("common.edit")}
+              onPress={() => go.navigate("RecordForm", { vesselId, recordId })}
+            />
+          )}
           {mayDelete && <IconButton icon="trash-outline" label={t("common.delete")} onPress={remove} />}
         </>
       }
@@ -72,7 +84,7 @@ export function RecordScreen() {
         </Text>
         <FactGrid facts={facts.filter(([, value]) => value)} />
       </Panel>
-      {lost > 0 && <Notice tone="warning" message={t("history.attachmentsDeleted", { count: lost })} />}
+      <AttachedDocuments documentIds={record.documentIds} />
       <RecordNotes record={record} />
     </Page>
   );

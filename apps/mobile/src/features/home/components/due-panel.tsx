@@ -16,10 +16,20 @@ export function DuePanel() {
   const list = useMemo(() => dueList(tasks, equipment, today), [tasks, equipment, today]);
   const tone = list[0]?.status === "due" ? "danger" : "warning";
   return (
-    <Panel flush title={t("home.due")} icon="time-outline" aside={list.length > 0 && <Tag label={String(list.length)} tone={tone} />}>
+    <Panel
+      flush
+      title={t("home.due")}
+      icon="time-outline"
+      aside={list.length > 0 && <Tag label={String(list.length)} tone={tone} />}
+    >
       <FirstRows rows={list} first={5}>
         {(entry) => (
-          <ListRow key={entry.taskId} title={entry.title} detail={entry.equipmentName} onPress={() => go.navigate("Task", { vesselId: entry.vesselId, taskId: entry.taskId })}>
+          <ListRow
+            key={entry.taskId}
+            title={entry.title}
+            detail={entry.equipmentName}
+            onPress={() => go.navigate("Task", { vesselId: entry.vesselId, taskId: entry.taskId })}
+          >
             <DueStatus state={entry} />
           </ListRow>
         )}

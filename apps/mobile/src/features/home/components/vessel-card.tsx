@@ -31,7 +31,14 @@ export function VesselCard() {
           </Line>
         ) : null}
       </Column>
-      {mayEdit && <IconButton icon="create-outline" ink="onPrimary" label={t("home.editVessel")} onPress={() => go.navigate("EditVessel", { vesselId: id })} />}
+      {mayEdit && (
+        <IconButton
+          icon="create-outline"
+          ink="onPrimary"
+          label={t("home.editVessel")}
+          onPress={() => go.navigate("EditVessel", { vesselId: id })}
+        />
+      )}
     </Line>
   );
 }

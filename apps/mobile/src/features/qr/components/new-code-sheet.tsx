@@ -16,12 +16,20 @@ export function NewCodeSheet({ onMade, onClose }: { onMade(code: QrAccess): void
     ...QR_LIFETIMES.map((days) => ({ value: days, label: t("qr.days", { days }) })),
     { value: null, label: t("technician.placard.noExpiry") },
   ];
-  const make = async (fields: z.output<typeof qrAccessFields>): Promise<void> => onMade(await callApi("createQrAccess", { ...fields, vesselId }));
+  const make = async (fields: z.output<typeof qrAccessFields>): Promise<void> =>
+    onMade(await callApi("createQrAccess", { ...fields, vesselId }));
   return (
     <FormSheet title={t("qr.new")} submitLabel={t("qr.generate")} form={form} onSubmit={make} onClose={onClose}>
       <Captioned label={t("qr.scope")}>
         {QR_SCOPES.map((scope) => (
-          <CheckRow radio key={scope} label={t(`technician.scopes.${scope}`)} detail={t(`qr.scopeHints.${scope}`)} checked={scope === chosen} onChange={() => form.setValue("scope", scope)} />
+          <CheckRow
+            radio
+            key={scope}
+            label={t(`technician.scopes.${scope}`)}
+            detail={t(`qr.scopeHints.${scope}`)}
+            checked={scope === chosen}
+            onChange={() => form.setValue("scope", scope)}
+          />
         ))}
       </Captioned>
       <FormChoice<number | null> name="expiresInDays" label={t("qr.expiry")} choices={lifetimes} />

@@ -17,7 +17,10 @@ const QUIET_ZONE = 50;
 export const placardPng = (svg: Svg): Promise<string> =>
   new Promise((resolve) =>
     // Android and iOS break base64 into lines.
-    svg.toDataURL((base64) => resolve(base64.replace(/\s/g, "")), { width: PLACARD.width * PNG_SCALE, height: PLACARD.height * PNG_SCALE }),
+    svg.toDataURL((base64) => resolve(base64.replace(/\s/g, "")), {
+      width: PLACARD.width * PNG_SCALE,
+      height: PLACARD.height * PNG_SCALE,
+    }),
   );
 
 export function Placard({ code, ref }: { code: QrAccess; ref: Ref<Svg> }) {
@@ -32,10 +35,26 @@ export function Placard({ code, ref }: { code: QrAccess; ref: Ref<Svg> }) {
         <Rect width={width} height={band} fill={colors.primary} />
         <Rect y={band} width={width} height={6} fill={colors.accent} />
         <G transform={`translate(${PLACARD.code.x} ${PLACARD.code.y})`}>
-          <QRCode value={code.url} size={PLACARD.code.size} quietZone={QUIET_ZONE} ecl="Q" color={helmTheme.colors.text} backgroundColor={INK.paper} />
+          <QRCode
+            value={code.url}
+            size={PLACARD.code.size}
+            quietZone={QUIET_ZONE}
+            ecl="Q"
+            color={helmTheme.colors.text}
+            backgroundColor={INK.paper}
+          />
         </G>
         {lines.map(({ text, y, size, bold, onBand }) => (
-          <Text key={y} x={width / 2} y={y} textAnchor="middle" fontFamily="Helvetica, Arial, sans-serif" fontSize={size} fontWeight={bold ? "bold" : "normal"} fill={onBand ? INK.paper : colors.text}>
+          <Text
+            key={y}
+            x={width / 2}
+            y={y}
+            textAnchor="middle"
+            fontFamily="Helvetica, Arial, sans-serif"
+            fontSize={size}
+            fontWeight={bold ? "bold" : "normal"}
+            fill={onBand ? INK.paper : colors.text}
+          >
             {text}
           </Text>
         ))}

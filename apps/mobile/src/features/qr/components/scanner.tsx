@@ -19,8 +19,22 @@ export function Scanner({ onScanned }: { onScanned(text: string): void }) {
   if (state === "starting") return <Loading />;
   if (state === "failed") return <Notice tone="warning" message={t("qr.noCamera")} />;
   return (
-    <View style={{ aspectRatio: 1, maxHeight: 420, borderRadius: radius.panel, overflow: "hidden", alignSelf: "center", width: "100%" }}>
-      <CameraView style={{ flex: 1 }} barcodeScannerSettings={{ barcodeTypes: ["qr"] }} onBarcodeScanned={({ data }) => onScanned(data)} onMountError={() => setState("failed")} />
+    <View
+      style={{
+        aspectRatio: 1,
+        maxHeight: 420,
+        borderRadius: radius.panel,
+        overflow: "hidden",
+        alignSelf: "center",
+        width: "100%",
+      }}
+    >
+      <CameraView
+        style={{ flex: 1 }}
+        barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
+        onBarcodeScanned={({ data }) => onScanned(data)}
+        onMountError={() => setState("failed")}
+      />
     </View>
   );
 }

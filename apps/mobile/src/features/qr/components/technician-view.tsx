@@ -1,4 +1,12 @@
-import { equipmentFacts, equipmentLabel, taskFacts, technicianItems, vesselFacts, type TechnicianItem, type TechnicianView as View } from "@ledger/shared";
+import {
+  equipmentFacts,
+  equipmentLabel,
+  taskFacts,
+  technicianItems,
+  vesselFacts,
+  type TechnicianItem,
+  type TechnicianView as View,
+} from "@ledger/shared";
 import { openURL } from "expo-linking";
 import { useMemo, useState } from "react";
 import { DueStatus, FactGrid, FirstRows } from "@/components/ledger-parts";
@@ -16,7 +24,9 @@ function Files({ documents, link }: { documents: View["documents"]; link: Techni
   return (
     <Panel flush title={t("technician.documents")} icon="document-text-outline">
       <FirstRows rows={documents} first={3}>
-        {({ id, title, kind }) => <ListRow key={id} title={title} detail={t(`technician.kinds.${kind}`)} onPress={() => void open(id)} />}
+        {({ id, title, kind }) => (
+          <ListRow key={id} title={title} detail={t(`technician.kinds.${kind}`)} onPress={() => void open(id)} />
+        )}
       </FirstRows>
     </Panel>
   );
@@ -77,7 +87,14 @@ export function TechnicianView({ link }: { link: TechnicianLink }) {
         </>
       }
       renderRow={(item) => (
-        <ListRow card title={equipmentLabel(item)} detail={[t(`equipment.categories.${item.category}`), item.compartment, item.serial].filter(Boolean).join(" · ")} onPress={() => setOpened(item)} />
+        <ListRow
+          card
+          title={equipmentLabel(item)}
+          detail={[t(`equipment.categories.${item.category}`), item.compartment, item.serial]
+            .filter(Boolean)
+            .join(" · ")}
+          onPress={() => setOpened(item)}
+        />
       )}
       blank={<Blank icon="construct-outline" message={t("technician.noEquipment")} />}
     />

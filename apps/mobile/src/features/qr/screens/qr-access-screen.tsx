@@ -27,7 +27,9 @@ export function QrAccessScreen() {
 
   function row(code: QrAccess) {
     const state = qrState(code);
-    const scanned = code.lastScanAt ? t("qr.lastScan", { moment: formats.moment(code.lastScanAt) }) : t("qr.neverScanned");
+    const scanned = code.lastScanAt
+      ? t("qr.lastScan", { moment: formats.moment(code.lastScanAt) })
+      : t("qr.neverScanned");
     return (
       <ListRow
         card
@@ -42,10 +44,16 @@ export function QrAccessScreen() {
   }
 
   return (
-    <Page title={t("qr.title")} onRefresh={codes.refetch} footer={codes.data && <Button icon="add" label={t("qr.new")} onPress={() => setMaking(true)} />}>
+    <Page
+      title={t("qr.title")}
+      onRefresh={codes.refetch}
+      footer={codes.data && <Button icon="add" label={t("qr.new")} onPress={() => setMaking(true)} />}
+    >
       <Text ink="muted">{t("qr.intro")}</Text>
       <Loaded query={codes}>
-        {(all) => (all.length ? [...all].sort(liveThenNewest).map(row) : <Blank icon="qr-code-outline" message={t("qr.none")} />)}
+        {(all) =>
+          all.length ? [...all].sort(liveThenNewest).map(row) : <Blank icon="qr-code-outline" message={t("qr.none")} />
+        }
       </Loaded>
       {making && <NewCodeSheet onMade={made} onClose={() => setMaking(false)} />}
     </Page>

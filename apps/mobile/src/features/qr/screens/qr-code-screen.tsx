@@ -2,10 +2,11 @@ import { placardPage, type QrAccess } from "@ledger/shared";
 import { setStringAsync } from "expo-clipboard";
 import { useRef } from "react";
 import type Svg from "react-native-svg";
-import { ask, Blank, Button, Line, Loaded, Notice, Page, toast } from "@/components/ui";
+import { ask, Blank, Button, Loaded, Notice, Page, toast } from "@/components/ui";
 import { useLanguage, useWords } from "@/i18n";
 import { printHtml } from "@/lib/print";
 import { useGo, useParams } from "@/lib/screens";
+import { shareFile } from "@/lib/share";
 import { callApi } from "@/services/api";
 import { keepQrCode, qrState, useQrCodes } from "@/services/api/qr-access";
 import { useServerStatus } from "@/services/api/server-status";
@@ -45,6 +46,13 @@ function LiveCode({ code }: { code: QrAccess }) {
     if (placard.current) await send(await placardPng(placard.current));
   }
 
+  const share = (base64: string): Promise<void> =>
+    shareFile({
+      name: `QR ${vessel.name}.png`,
+      mimeType: "image/png",
+      bytes: Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)),
+    });
+
   async function copy(): Promise<void> {
     await setStringAsync(code.url);
     toast(t("qr.copied"));
@@ -61,14 +69,12 @@ function LiveCode({ code }: { code: QrAccess }) {
     <>
       {local && <Notice tone="warning" message={t("common.localLinks")} />}
       <Placard ref={placard} code={code} />
-      <Line>
-        <Button
-          grow
-          icon="print-outline"
-          label={t("qr.print")}
-          onPress={() => withPng((png) => printHtml(placardPage(language, vessel.name, png)))}
-        />
-      </Line>
+      <Button
+        icon="print-outline"
+        label={t("qr.print")}
+        onPress={() => withPng((png) => printHtml(placardPage(language, vessel.name, png)))}
+      />
+      <Button look="secondary" icon="share-outline" label={t("qr.sharePng")} onPress={() => withPng(share)} />
       <Button look="secondary" icon="link-outline" label={t("qr.copy")} onPress={copy} />
       <Button look="danger" label={t("qr.revoke")} onPress={revoke} />
     </>

@@ -38,7 +38,15 @@ export function ScanScreen() {
       <Suspense fallback={<Loading />}>
         <Scanner onScanned={follow} />
       </Suspense>
-      <Input label={t("qr.paste")} inputMode="url" autoCapitalize="none" autoCorrect={false} value={typed} onChangeText={setTyped} error={wrong ? t("qr.notOurs") : undefined} />
+      <Input
+        label={t("qr.paste")}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+        error={wrong ? t("qr.notOurs") : undefined}
+      />
       <Button look="secondary" label={t("qr.open")} onPress={() => follow(typed)} />
     </Page>
   );
