@@ -82,6 +82,14 @@ export async function forgetFile(vesselId: string, url: string): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: fileKeys.kept(folderOf(vesselId)) });
 }
 
+/** Of a vessel's files whose address begins with `below`, keeps only `urls`. */
+export async function keepOnlyFiles(vesselId: string, below: string, urls: string[]): Promise<void> {
+  const folder = folderOf(vesselId);
+  const wanted = new Set(urls.map(nameOf));
+  const stale = (await deviceFiles.list(folder)).filter((name) => name.startsWith(nameOf(below)) && !wanted.has(name));
+  await Promise.all(stale.map((name) => deviceFiles.remove(folder + name)));
+}
+
 /** Removes a vessel's files from the device, or all of the signed-in account's: call it before signing out. */
 export async function forgetFiles(vesselId?: string): Promise<void> {
   const folder = folderOf(vesselId);

@@ -1,4 +1,5 @@
 import { documentFileName, equipmentLabel, roleMay, type VaultDocument, type Vessel } from "@ledger/shared";
+import { useState } from "react";
 import { ask, Button, Sheet, Text, toast } from "@/components/ui";
 import { useWords } from "@/i18n";
 import { useFormats } from "@/i18n/use-formats";
@@ -7,9 +8,8 @@ import { callApi, explain } from "@/services/api";
 import { useMay, useVessel, useVessels } from "@/services/api/vessels";
 import { useRows, writeOnline } from "@/services/offline";
 import { forgetFile, shareServerFile, useKeptFiles } from "@/services/offline/downloads";
-import { fileUrl, keepOffline, linkDocument, thumbnailUrl } from "../hooks/document-actions";
+import { fileUrl, keepOffline, linkDocument } from "../hooks/document-actions";
 import { useSuggestedLinks } from "../hooks/document-queries";
-import { useState } from "react";
 
 interface Props {
   document: VaultDocument;
@@ -50,7 +50,6 @@ export function DocumentSheet({ document, onClose, onDeleted }: Props) {
     if (!(await ask({ title: t("documents.deleteTitle"), body: title, yes: t("common.delete"), danger: true }))) return;
     await writeOnline(vesselId, () => callApi("deleteDocument", { id }));
     onDeleted?.();
-    await Promise.all([forgetFile(vesselId, url), forgetFile(vesselId, thumbnailUrl(document))]);
   }
 
   if (copying) {

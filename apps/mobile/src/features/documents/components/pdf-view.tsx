@@ -48,7 +48,7 @@ function PasswordPrompt({ wrong, onEnter }: { wrong: boolean; onEnter(password: 
 
 function Pdf({ uri, label, page = 1, find = "" }: Omit<Props, "url"> & { uri: string }) {
   const t = useWords();
-  const { colors } = useTheme();
+  const { colors, helm } = useTheme();
   const online = useOnline();
   const frame = useRef<ViewerHandle>(null);
   const [attempt, setAttempt] = useState(0);
@@ -76,8 +76,14 @@ function Pdf({ uri, label, page = 1, find = "" }: Omit<Props, "url"> & { uri: st
   }
 
   useEffect(
-    () => frame.current?.send({ type: "paint", ground: colors.line, line: colors.outline }),
-    [colors, state?.type],
+    () =>
+      frame.current?.send({
+        type: "paint",
+        ground: colors.line,
+        line: colors.outline,
+        mark: helm ? colors.mark : colors.accent,
+      }),
+    [colors, helm, state?.type],
   );
 
   return (

@@ -2,11 +2,10 @@ import type { Equipment, Proposals } from "@ledger/shared";
 import { useState } from "react";
 import { Blank, Button, CheckRow, Column, Line, Loaded, Notice, Page, Panel, toast } from "@/components/ui";
 import { useWords, type Words } from "@/i18n";
-import { newId } from "@/lib/ids";
 import { useGo, useParams } from "@/lib/screens";
 import { saveEdit, useRow, type Edit } from "@/services/offline";
 import { createFaultCodeEdit, createTaskEdit, type Stamp } from "@/services/offline/ledger-edits";
-import { serverNow } from "@/store/clock-store";
+import { newStamp } from "@/services/offline/stamp";
 import { useProposals } from "../hooks/document-queries";
 import { GonePage } from "./gone-page";
 
@@ -67,7 +66,7 @@ export function ProposalsScreen() {
 
   async function accept(): Promise<void> {
     for (const { key, edit } of chosen) {
-      await saveEdit(edit({ id: newId(), now: new Date(serverNow()).toISOString() }));
+      await saveEdit(edit(newStamp()));
       // Should a later one fail, trying again must not add this one twice.
       tick([key], false);
     }

@@ -3,7 +3,7 @@ import type { Ref } from "react";
 /** What the app tells the page that draws a PDF. */
 export type ViewerCommand =
   | { type: "open"; uri: string; page: number; words: string[]; password?: string }
-  | { type: "paint"; ground: string; line: string }
+  | { type: "paint"; ground: string; line: string; mark: string }
   | { type: "goTo"; page: number }
   | { type: "zoom"; factor: number }
   | { type: "fit" }

@@ -141,6 +141,7 @@ function obey(command: ViewerCommand): void {
       );
     case "paint":
       container.style.setProperty("--ground", command.ground);
+      container.style.setProperty("--mark", command.mark);
       return container.style.setProperty("--line", command.line);
     case "goTo":
       return goTo(command.page);
