@@ -1,5 +1,5 @@
 import { db } from "../../lib/database";
-import { enqueue, type JobKind } from "../../lib/jobs/queue";
+import { enqueue, PermanentFailure, type JobKind } from "../../lib/jobs/queue";
 import { mailIsOn, removeFromOutbox, sendMail, writeToOutbox } from "../../lib/mailer";
 import { sha256 } from "../../lib/tokens";
 
@@ -10,7 +10,11 @@ export const linkMailJob: JobKind<LinkMail> = {
   name: "link-mail",
   concurrency: 2,
   maxAttempts: 6,
-  run: ({ to, subject, text }) => sendMail({ to, subject, text }),
+  run: ({ to, subject, text }) =>
+    sendMail({ to, subject, text }).catch((error: { responseCode?: number }) => {
+      // The mail server's own words name the recipient, and would be logged.
+      throw (error.responseCode ?? 0) >= 500 ? new PermanentFailure(`refused with ${error.responseCode}`) : error;
+    }),
   async giveUp({ seat }) {
     if (seat)
       await db().seat.updateMany({
