@@ -31,7 +31,12 @@ test("acceptance 1: a new account creates a workspace and a vessel, and finds it
   await expect(shown(page, /No equipment yet/)).toBeVisible();
 });
 
-test("acceptance 9: three users over two workspaces meet the seat limit, switch vessels and lose one", async ({ page, browser, server, owner }) => {
+test("acceptance 9: three users over two workspaces meet the seat limit, switch vessels and lose one", async ({
+  page,
+  browser,
+  server,
+  owner,
+}) => {
   const { workspaceId } = owner.vessel;
   await owner.addEquipment(owner.vessel, { serial: "FOX-SERIAL" });
   const address = newAddress();
@@ -59,7 +64,12 @@ test("acceptance 9: three users over two workspaces meet the seat limit, switch 
 
   const neighbour = await TestClient.signUp(server);
   const tern = await neighbour.addVessel("Tern");
-  const { inviteUrl } = await neighbour.ok("createSeat", { workspaceId: tern.workspaceId, inviteEmail: address, role: "contractor", mail: false });
+  const { inviteUrl } = await neighbour.ok("createSeat", {
+    workspaceId: tern.workspaceId,
+    inviteEmail: address,
+    role: "contractor",
+    mail: false,
+  });
   await contractor.goto(inviteUrl);
   await press(contractor, "Accept invitation");
   await header(contractor, "Tern").click();
@@ -125,7 +135,11 @@ test("language and helm mode work offline, and then follow the user", async ({ p
   await expect(shown(page, "Impostazioni")).toBeVisible();
 });
 
-test("a vessel is added, deleted and restored, and a workspace's deletion is shown and cancelled", async ({ page, server, owner }) => {
+test("a vessel is added, deleted and restored, and a workspace's deletion is shown and cancelled", async ({
+  page,
+  server,
+  owner,
+}) => {
   const { workspaceId } = owner.vessel;
   await admin(server.settings, "set-plan", workspaceId, "pro");
   await signIn(page, owner);

@@ -49,7 +49,11 @@ test("a link from another server is followed only after a yes", async () => {
   const follow = jest.fn();
   linksFor(false).subscribe(follow);
   const open = (server) =>
-    act(async () => Linking.addEventListener.mock.lastCall[1]({ url: `marineledger://app/join?token=t&server=${encodeURIComponent(server)}` }));
+    act(async () =>
+      Linking.addEventListener.mock.lastCall[1]({
+        url: `marineledger://app/join?token=t&server=${encodeURIComponent(server)}`,
+      }),
+    );
   const answer = (name) => act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
   await open(HOME);

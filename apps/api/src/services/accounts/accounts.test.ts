@@ -24,20 +24,26 @@ describe("passwords", () => {
   test("an address is trimmed and compared without case; a wrong password and an unknown address look alike", async () => {
     const { password } = await server.signUp({ email: " Skipper@Example.test " });
     expect((await signIn("SKIPPER@example.test", password)).status).toBe(200);
-    const [wrong, unknown] = [await signIn("skipper@example.test", "not this one"), await signIn("nobody@example.test", password)];
+    const [wrong, unknown] = [
+      await signIn("skipper@example.test", "not this one"),
+      await signIn("nobody@example.test", password),
+    ];
     expect([wrong.status, wrong.error]).toEqual([401, unknown.error]);
     expect((await server.visitor().call("signUp", { email: "skipper@example.test", password })).status).toBe(409);
   });
 
   test("one longer than bcrypt reads is refused", async () => {
-    const { status, error } = await server.visitor().call("signUp", { email: "long@example.test", password: "é".repeat(37) });
+    const { status, error } = await server
+      .visitor()
+      .call("signUp", { email: "long@example.test", password: "é".repeat(37) });
     expect([status, Object.keys(error.details.fields)]).toEqual([400, ["password"]]);
   });
 
   test("ten failures close an account to passwords for a while, and right ones never count", async () => {
     travel(15 * MINUTE - (Date.now() % (15 * MINUTE)));
     const { email, password } = await server.signUp();
-    const burst = async (guess) => (await Promise.all(Array.from({ length: 12 }, () => signIn(email, guess)))).map(({ status }) => status).sort();
+    const burst = async (guess) =>
+      (await Promise.all(Array.from({ length: 12 }, () => signIn(email, guess)))).map(({ status }) => status).sort();
     expect(await burst(password)).toEqual(Array(12).fill(200));
     expect(await burst("a wrong guess")).toEqual([...Array(10).fill(401), 429, 429]);
     const closed = await signIn(email, password);
@@ -50,7 +56,8 @@ describe("passwords", () => {
     const user = await server.signUp();
     const other = new TestClient(server, (await signIn(user.email, user.password)).data.token);
     const password = "another passphrase";
-    for (const currentPassword of [undefined, "not this one"]) expect((await user.call("setPassword", { password, currentPassword })).status).toBe(400);
+    for (const currentPassword of [undefined, "not this one"])
+      expect((await user.call("setPassword", { password, currentPassword })).status).toBe(400);
     await user.ok("setPassword", { password, currentPassword: user.password });
     expect((await other.call("getMe")).status).toBe(401);
     expect((await user.call("getMe")).status).toBe(200);
@@ -72,7 +79,9 @@ describe("a magic link", () => {
   test("creates the account, works once even in a race, and is stored nowhere once sent", async () => {
     const token = await mailedToken("new@example.test", { "accept-language": "it" });
     expect(mailbox.to("new@example.test")[0].subject).toContain("link di accesso");
-    await eventually(async () => expect(JSON.stringify([await db().job.findMany(), await db().magicLink.findMany()])).not.toContain(token));
+    await eventually(async () =>
+      expect(JSON.stringify([await db().job.findMany(), await db().magicLink.findMany()])).not.toContain(token),
+    );
     const answers = await Promise.all([token, token, token].map(redeem));
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 410, 410]);
     expect(answers.find(({ data }) => data).data.user).toMatchObject({ email: "new@example.test", hasPassword: false });
@@ -100,7 +109,8 @@ describe("a magic link", () => {
 
 test("an invitation is mailed in the inviter's language, and a seat says when its mail was not delivered", async () => {
   const { owner, workspaceId } = await server.newOwner("pro");
-  const invite = (inviteEmail) => owner.ok("createSeat", { workspaceId, inviteEmail, role: "member" }, { "accept-language": "de" });
+  const invite = (inviteEmail) =>
+    owner.ok("createSeat", { workspaceId, inviteEmail, role: "member" }, { "accept-language": "de" });
   const { inviteUrl } = await invite("relief@example.test");
   await eventually(() => expect(mailbox.to("relief@example.test")[0].text).toContain(inviteUrl));
   expect(mailbox.to("relief@example.test")[0].text).toContain("Schiff: Sea Fox");

@@ -9,11 +9,13 @@ import { setPlan } from "./index";
 
 const server = useServer();
 
-const invite = (admin, workspaceId, terms = {}) => admin.call("createSeat", { workspaceId, inviteEmail: `${randomUUID()}@example.test`, role: "member", ...terms });
+const invite = (admin, workspaceId, terms = {}) =>
+  admin.call("createSeat", { workspaceId, inviteEmail: `${randomUUID()}@example.test`, role: "member", ...terms });
 const statuses = async (calls) => (await Promise.all(calls)).map(({ status }) => status).sort();
 const times = (length, call) => Array.from({ length }, call);
 const namesSeenBy = async (user) => (await user.ok("listVessels")).map(({ name }) => name).sort();
-const ownSeat = async (admin, workspaceId) => (await admin.ok("listSeats", { workspaceId })).find(({ userId }) => userId === admin.user.id);
+const ownSeat = async (admin, workspaceId) =>
+  (await admin.ok("listSeats", { workspaceId })).find(({ userId }) => userId === admin.user.id);
 
 async function join(admin, workspaceId, terms) {
   const user = await server.signUp();
@@ -27,15 +29,26 @@ describe("plan limits", () => {
     await join(owner, workspaceId);
     expect(await invite(owner, workspaceId)).toMatchObject({
       status: 402,
-      error: { code: "plan_limit", message: "The Free plan allows 2 seats. Upgrade to Pro for up to 6.", details: { limit: 2, upgradeTo: "pro" } },
+      error: {
+        code: "plan_limit",
+        message: "The Free plan allows 2 seats. Upgrade to Pro for up to 6.",
+        details: { limit: 2, upgradeTo: "pro" },
+      },
     });
   });
 
   test("20 invitations at once fill one free seat, and 20 vessels two places", async () => {
     const free = await server.newOwner();
-    expect(await statuses(times(20, () => invite(free.owner, free.workspaceId)))).toEqual([201, ...Array(19).fill(402)]);
+    expect(await statuses(times(20, () => invite(free.owner, free.workspaceId)))).toEqual([
+      201,
+      ...Array(19).fill(402),
+    ]);
     const { owner, workspaceId } = await server.newOwner("pro");
-    expect(await statuses(times(20, () => owner.call("createVessel", { workspaceId, name: "Twin" })))).toEqual([201, 201, ...Array(18).fill(402)]);
+    expect(await statuses(times(20, () => owner.call("createVessel", { workspaceId, name: "Twin" })))).toEqual([
+      201,
+      201,
+      ...Array(18).fill(402),
+    ]);
   });
 
   test("an invitation is free again after 14 days, and needs room to be sent again", async () => {
@@ -72,7 +85,9 @@ describe("an invitation", () => {
     expect((await owner.call("acceptSeat", { token })).error.code).toBe("already_seated");
     expect((await server.visitor().ok("previewInvitation", { token })).vesselNames).toEqual(["Sea Fox"]);
     const answers = await Promise.all(others.map((user) => user.call("acceptSeat", { token })));
-    expect(answers.map(({ status, data }) => data?.vesselId ?? status)).toEqual(expect.arrayContaining([vesselId, 410]));
+    expect(answers.map(({ status, data }) => data?.vesselId ?? status)).toEqual(
+      expect.arrayContaining([vesselId, 410]),
+    );
   });
 
   test("dies with the seat of the admin who made it", async () => {
@@ -114,7 +129,8 @@ describe("a seat", () => {
     const tern = await owner.ok("createVessel", { workspaceId, name: "Tern" });
     const contractor = await join(owner, workspaceId, { role: "contractor", vesselIds: [tern.id] });
     const { id } = contractor.seat;
-    for (const change of [{ vesselIds: null }, { role: "admin" }, { role: "member" }]) await owner.ok("updateSeat", { id, ...change });
+    for (const change of [{ vesselIds: null }, { role: "admin" }, { role: "member" }])
+      await owner.ok("updateSeat", { id, ...change });
     expect(await namesSeenBy(contractor)).toEqual(["Tern"]);
     await owner.ok("deleteVessel", { id: tern.id, confirmName: "Tern" });
     expect(await namesSeenBy(contractor)).toEqual([]);
@@ -129,7 +145,13 @@ describe("the last admin", () => {
     const endsAt = fromNow(DAY).toISOString();
     await join(owner, workspaceId, { role: "admin", endsAt });
     const { id } = await ownSeat(owner, workspaceId);
-    const attempts = [["revokeSeat", { id }], ["updateSeat", { id, role: "member" }], ["updateSeat", { id, endsAt }], ["leaveWorkspace", { id: workspaceId }], ["requestAccountDeletion"]];
+    const attempts = [
+      ["revokeSeat", { id }],
+      ["updateSeat", { id, role: "member" }],
+      ["updateSeat", { id, endsAt }],
+      ["leaveWorkspace", { id: workspaceId }],
+      ["requestAccountDeletion"],
+    ];
     for (const attempt of attempts) expect((await owner.call(...attempt)).error.code).toBe("last_admin");
     expect(await owner.ok("getSeat", { id })).toMatchObject({ role: "admin", status: "active", endsAt: null });
   });
@@ -144,14 +166,17 @@ describe("the last admin", () => {
     owner.seat = await ownSeat(owner, workspaceId);
     const second = await join(owner, workspaceId, { role: "admin" });
     expect(await statuses([act(owner, second), act(second, owner)])).toEqual([200, expect.toBeOneOf([403, 409])]);
-    expect(await db().seat.count({ where: { workspaceId, role: "admin", status: "active", user: { purgeAt: null } } })).toBe(1);
+    expect(
+      await db().seat.count({ where: { workspaceId, role: "admin", status: "active", user: { purgeAt: null } } }),
+    ).toBe(1);
   });
 });
 
 test("a vessel is deleted by its name, frees its place, and comes back within 30 days if there is room", async () => {
   const { owner, workspaceId, vesselId: id } = await server.newOwner();
   await owner.ok("updateVessel", { id, name: "Mary's Fox", lengthM: 18.5 });
-  for (const confirmName of [undefined, "Sea Fox"]) expect((await owner.call("deleteVessel", { id, confirmName })).status).toBe(400);
+  for (const confirmName of [undefined, "Sea Fox"])
+    expect((await owner.call("deleteVessel", { id, confirmName })).status).toBe(400);
   await owner.ok("deleteVessel", { id, confirmName: "mary’s fox " });
   expect((await owner.call("getVessel", { id })).status).toBe(404);
   const next = await owner.ok("createVessel", { workspaceId, name: "Tern" });
@@ -175,7 +200,9 @@ test("the overview puts the worst first, in as many queries for 25 vessels as fo
   async function overview() {
     const query = vi.spyOn(pg.Client.prototype, "query");
     const { vessels } = await owner.ok("getFleet", { today: "2021-01-01" });
-    const queries = query.mock.calls.filter(([sql]) => /"(Vessel|Equipment|MaintenanceTask|WorkOrder)"/.test(sql.text ?? sql)).length;
+    const queries = query.mock.calls.filter(([sql]) =>
+      /"(Vessel|Equipment|MaintenanceTask|WorkOrder)"/.test(sql.text ?? sql),
+    ).length;
     query.mockRestore();
     return { vessels, queries };
   }

@@ -17,28 +17,45 @@ const keyed = () => ({ "idempotency-key": randomUUID() });
 /** Every row of every table, every stored file's path and every mail in the outbox, each as text. */
 async function everything() {
   const found = [];
-  for (const { name } of await db().$queryRaw`SELECT tablename::text AS name FROM pg_tables WHERE schemaname = 'public'`) {
-    for (const { text } of await db().$queryRawUnsafe(`SELECT t::text AS text FROM "${name}" t`)) found.push({ place: name, text });
+  for (const { name } of await db()
+    .$queryRaw`SELECT tablename::text AS name FROM pg_tables WHERE schemaname = 'public'`) {
+    for (const { text } of await db().$queryRawUnsafe(`SELECT t::text AS text FROM "${name}" t`))
+      found.push({ place: name, text });
   }
   const root = server.settings.DATA_DIR;
-  for (const text of await readdir(join(root, "files"), { recursive: true }).catch(() => [])) found.push({ place: "files", text });
+  for (const text of await readdir(join(root, "files"), { recursive: true }).catch(() => []))
+    found.push({ place: "files", text });
   for (const name of await readdir(join(root, "outbox")).catch(() => []))
     found.push({ place: "outbox", text: name + (await readFile(join(root, "outbox", name), "utf8")) });
   return found;
 }
 
-const placesOf = async (...marks) => [...new Set((await everything()).filter(({ text }) => marks.some((mark) => text.includes(mark))).map(({ place }) => place))].sort();
+const placesOf = async (...marks) =>
+  [
+    ...new Set(
+      (await everything()).filter(({ text }) => marks.some((mark) => text.includes(mark))).map(({ place }) => place),
+    ),
+  ].sort();
 
 /** Uses every part of the product on a vessel, and gives the ids by which the rows can be known. */
 async function fill(user, vesselId) {
-  const item = await user.ok("createEquipment", { vesselId, category: "generator", maker: "Tidewell", model: "TG-12" }, keyed());
+  const item = await user.ok(
+    "createEquipment",
+    { vesselId, category: "generator", maker: "Tidewell", model: "TG-12" },
+    keyed(),
+  );
   const equipmentId = item.id;
   await user.ok("logRunHours", { id: equipmentId, hours: 100 });
   await user.ok("createFaultCode", { equipmentId, code: "E-1", meaning: "Hot" });
   await user.ok("createTask", { equipmentId, title: "Oil", intervalHours: 250 });
   await user.ok("createServiceRecord", { vesselId, date: "2024-05-01", description: "New impeller" }, keyed());
   await user.ok("createPhoto", { vesselId, file: new File([await grainyPhoto(64, 48)], "leak.jpg") });
-  const { id } = await user.ok("createDocument", { vesselId, kind: "manual", equipmentIds: [equipmentId], file: asFile(await manualPdf()) });
+  const { id } = await user.ok("createDocument", {
+    vesselId,
+    kind: "manual",
+    equipmentIds: [equipmentId],
+    file: asFile(await manualPdf()),
+  });
   await eventually(async () => expect((await user.ok("getDocument", { id })).indexStatus).toBe("ready"));
   const order = await draftOrder(user, vesselId);
   return { orderId: order.id, ids: [vesselId, equipmentId, id, order.id] };
@@ -46,7 +63,10 @@ async function fill(user, vesselId) {
 
 test("a workspace is gone from every table, the file store and the outbox after 30 days, and its neighbour is not", async () => {
   const neighbour = await server.newOwner();
-  await neighbour.owner.ok("createPhoto", { vesselId: neighbour.vesselId, file: new File([await grainyPhoto(64, 48)], "a.jpg") });
+  await neighbour.owner.ok("createPhoto", {
+    vesselId: neighbour.vesselId,
+    file: new File([await grainyPhoto(64, 48)], "a.jpg"),
+  });
   await neighbour.owner.ok("requestWorkspaceDeletion", { id: neighbour.workspaceId });
   await neighbour.owner.ok("cancelWorkspaceDeletion", { id: neighbour.workspaceId });
   const neighbourPlaces = await placesOf(neighbour.workspaceId);
@@ -67,7 +87,17 @@ test("a workspace is gone from every table, the file store and the outbox after 
   expect((await contractor.ok("getWorkspace", { id: workspaceId })).purgeAt).toBe(purgeAt);
   travel(29 * DAY);
   await purgeWhatIsDue();
-  expect(await placesOf(...marks)).toEqual(expect.arrayContaining(["DocumentPage", "DocumentIndex", "IdempotentReply", "SeatEvent", "WorkOrderRevision", "files", "outbox"]));
+  expect(await placesOf(...marks)).toEqual(
+    expect.arrayContaining([
+      "DocumentPage",
+      "DocumentIndex",
+      "IdempotentReply",
+      "SeatEvent",
+      "WorkOrderRevision",
+      "files",
+      "outbox",
+    ]),
+  );
 
   travel(DAY + 60_000);
   await purgeWhatIsDue();

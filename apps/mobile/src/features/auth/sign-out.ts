@@ -4,6 +4,7 @@ import { readServerAddress } from "@/lib/server-address";
 import { HOME_PATH, startAt } from "@/lib/start-path";
 import { callApi } from "@/services/api";
 import { accountData, eraseAccountData } from "@/services/offline";
+import { forgetFiles } from "@/services/offline/downloads";
 import { forgetToken, useAccount } from "@/store/account-store";
 import { useConnection } from "@/store/connection-store";
 import { usePreferences } from "@/store/preferences-store";
@@ -13,11 +14,17 @@ export async function signOut(path = HOME_PATH): Promise<boolean> {
   const { queue } = accountData().ledger;
   if (useConnection.getState().online) await queue.flush().catch(() => {});
   const count = queue.edits.filter(({ state }) => state !== "sent").length;
-  const warning = { title: say("auth.unsentTitle"), body: say("auth.unsent", { count }), yes: say("auth.signOutAnyway"), danger: true };
+  const warning = {
+    title: say("auth.unsentTitle"),
+    body: say("auth.unsent", { count }),
+    yes: say("auth.signOutAnyway"),
+    danger: true,
+  };
   if (count && !(await ask(warning))) return false;
   // Signing out must work at sea too. A token that the server never hears of again ends by itself.
   const told = callApi("signOut", {}).catch(() => {});
   if (useConnection.getState().online) await told;
+  await forgetFiles();
   startAt(path);
   useAccount.setState({ destination: null, askPassword: false });
   await Promise.all([eraseAccountData(), forgetToken()]);

@@ -13,9 +13,19 @@ import { PasswordField } from "./password-field";
 type Mode = "signIn" | "signUp" | "link" | "reset";
 type Fields = { email: string; password?: string; displayName?: string | null };
 
-const SCHEMAS: Record<Mode, z.ZodType<Fields, Fields>> = { signIn: signInFields, signUp: signUpFields, link: magicLinkFields, reset: magicLinkFields };
+const SCHEMAS: Record<Mode, z.ZodType<Fields, Fields>> = {
+  signIn: signInFields,
+  signUp: signUpFields,
+  link: magicLinkFields,
+  reset: magicLinkFields,
+};
 
-const OTHER_WAYS: Record<Mode, Mode[]> = { signIn: ["signUp", "link", "reset"], signUp: ["signIn"], link: ["signIn"], reset: ["signIn"] };
+const OTHER_WAYS: Record<Mode, Mode[]> = {
+  signIn: ["signUp", "link", "reset"],
+  signUp: ["signIn"],
+  link: ["signIn"],
+  reset: ["signIn"],
+};
 
 export function AuthForm({ start = "signIn", email = "" }: { start?: Mode; email?: string }) {
   const t = useWords();
@@ -44,17 +54,37 @@ export function AuthForm({ start = "signIn", email = "" }: { start?: Mode; email
       <Panel title={t(`auth.title.${mode}`)} icon={byLink ? "mail-outline" : "log-in-outline"}>
         {byLink && <Text ink="muted">{t(`auth.about.${mode}`)}</Text>}
         {mode === "signUp" && <FormText name="displayName" label={t("auth.name")} autoComplete="name" />}
-        <FormText name="email" label={t("auth.email")} inputMode="email" autoCapitalize="none" autoCorrect={false} autoComplete="email" />
+        <FormText
+          name="email"
+          label={t("auth.email")}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="email"
+        />
         {!byLink && (
-          <PasswordField name="password" label={t("auth.password")} isNew={mode === "signUp"} onSubmitEditing={() => void form.submit(submit)} />
+          <PasswordField
+            name="password"
+            label={t("auth.password")}
+            isNew={mode === "signUp"}
+            onSubmitEditing={() => void form.submit(submit)}
+          />
         )}
         {mailedTo ? (
-          <Notice tone={mailIsOff ? "warning" : "good"} message={t(mailIsOff ? "auth.notMailed" : "auth.mailed", { email: mailedTo })} />
+          <Notice
+            tone={mailIsOff ? "warning" : "good"}
+            message={t(mailIsOff ? "auth.notMailed" : "auth.mailed", { email: mailedTo })}
+          />
         ) : null}
         <SubmitButton form={form} submitLabel={t(byLink ? "auth.sendLink" : `auth.title.${mode}`)} onSubmit={submit} />
         <Column gap="none">
           {OTHER_WAYS[mode].map((other, index) => (
-            <Button key={other} look={index ? "quiet" : "secondary"} label={t(`auth.goTo.${other}`)} onPress={() => switchTo(other)} />
+            <Button
+              key={other}
+              look={index ? "quiet" : "secondary"}
+              label={t(mode === "signUp" ? "auth.haveAccount" : `auth.goTo.${other}`)}
+              onPress={() => switchTo(other)}
+            />
           ))}
         </Column>
       </Panel>

@@ -21,7 +21,6 @@ function SeatRow({ seat }: { seat: Seat }) {
   const status = seat.inviteExpired ? "expired" : seat.status;
   return (
     <ListRow
-      icon={holder ? "person-outline" : "mail-outline"}
       title={who(seat)}
       detail={holder?.displayName && holder.email}
       tags={
@@ -61,7 +60,11 @@ function Seats({ workspace }: { workspace: Workspace }) {
         />
       }
     >
-      <Panel title={workspace.name} icon="business-outline" aside={<Tag tone="info" label={PLAN_NAMES[workspace.plan]} />}>
+      <Panel
+        title={workspace.name}
+        icon="business-outline"
+        aside={<Tag tone="info" label={PLAN_NAMES[workspace.plan]} />}
+      >
         <PlanMeter workspace={workspace} limited="seats" />
         <LimitNotice workspace={workspace} limited="seats" />
       </Panel>
@@ -78,7 +81,12 @@ function Seats({ workspace }: { workspace: Workspace }) {
             ))
         }
       </Loaded>
-      <ListRow card icon="time-outline" title={t("seats.activity")} onPress={() => go.navigate("SeatActivity", { workspaceId })} />
+      <ListRow
+        card
+        icon="time-outline"
+        title={t("seats.activity")}
+        onPress={() => go.navigate("SeatActivity", { workspaceId })}
+      />
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { GRACE_DAYS, type User, type Workspace } from "@ledger/shared";
 import { useState, type ReactNode } from "react";
 import { Button, Loaded, Notice, Page, Panel, Text } from "@/components/ui";
+import { ExportButton } from "@/features/export";
 import { ConfirmByName } from "@/features/vessels";
 import { useWords } from "@/i18n";
 import { useFormats } from "@/i18n/use-formats";
@@ -57,7 +58,9 @@ const WorkspaceDeletion = ({ workspace: { id, name, purgeAt } }: { workspace: Wo
     purgeAt={purgeAt}
     onRequest={() => changeFleet(callApi("requestWorkspaceDeletion", { id }))}
     onCancel={() => changeFleet(callApi("cancelWorkspaceDeletion", { id }))}
-  />
+  >
+    <ExportButton workspaceId={id} />
+  </DeletionPanel>
 );
 
 const AccountDeletion = ({ user: { email, purgeAt } }: { user: User }) => (

@@ -1,6 +1,7 @@
 import { PLAN_LIMITS, PLAN_NAMES, PLANS, type Workspace } from "@ledger/shared";
 import { useState } from "react";
 import { ask, Button, Fact, ListRow, Notice, Page, Panel, Tag } from "@/components/ui";
+import { ExportButton } from "@/features/export";
 import { expectToLose, PlanMeter, WorkspaceScope } from "@/features/vessels";
 import { useWords } from "@/i18n";
 import { useFormats } from "@/i18n/use-formats";
@@ -24,14 +25,23 @@ function AdminPanels({ workspace }: { workspace: Workspace }) {
         <ListRow icon="trash-outline" title={t("settings.deletion")} onPress={() => go.navigate("Deletion")} />
       </Panel>
       <DeletedVessels workspaceId={workspaceId} />
-      <Panel title={t("settings.plan")} icon="ribbon-outline" aside={<Tag tone="info" label={PLAN_NAMES[workspace.plan]} />}>
+      <Panel
+        title={t("settings.plan")}
+        icon="ribbon-outline"
+        aside={<Tag tone="info" label={PLAN_NAMES[workspace.plan]} />}
+      >
         <PlanMeter workspace={workspace} limited="vessels" />
         <PlanMeter workspace={workspace} limited="seats" />
         {PLANS.map((plan) => (
-          <Fact key={plan} label={PLAN_NAMES[plan]} value={t("settings.planLimits", { count: PLAN_LIMITS[plan].vessels, seats: PLAN_LIMITS[plan].seats })} />
+          <Fact
+            key={plan}
+            label={PLAN_NAMES[plan]}
+            value={t("settings.planLimits", { count: PLAN_LIMITS[plan].vessels, seats: PLAN_LIMITS[plan].seats })}
+          />
         ))}
         <Fact label={t("vessels.howToUpgrade")} value={workspaceId} />
       </Panel>
+      <ExportButton workspaceId={workspaceId} />
       {renaming && (
         <RenameSheet
           label={t("vessels.workspaceName")}
@@ -61,7 +71,12 @@ export function WorkspaceScreen() {
     <WorkspaceScope workspaceId={useParams<"Workspace">().workspaceId} title={t("vessels.workspace")}>
       {(workspace) => (
         <Page title={workspace.name}>
-          {workspace.purgeAt ? <Notice tone="danger" message={t("vessels.workspacePurge", { name: workspace.name, date: day(workspace.purgeAt) })} /> : null}
+          {workspace.purgeAt ? (
+            <Notice
+              tone="danger"
+              message={t("vessels.workspacePurge", { name: workspace.name, date: day(workspace.purgeAt) })}
+            />
+          ) : null}
           {workspace.role === "admin" ? (
             <AdminPanels workspace={workspace} />
           ) : (

@@ -1,4 +1,5 @@
-import { Button, Notice } from "@/components/ui";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+import { Column, IconButton, Line, Notice } from "@/components/ui";
 import { useWords } from "@/i18n";
 import { useFormats } from "@/i18n/use-formats";
 import { useGo } from "@/lib/screens";
@@ -6,7 +7,7 @@ import { useWorkspaces } from "@/services/api/workspaces";
 import { useAccount } from "@/store/account-store";
 
 /** Says that the account, or this workspace, is going to be purged. */
-export function DeletionNotices({ workspaceId }: { workspaceId?: string }) {
+export function DeletionNotices({ workspaceId, style }: { workspaceId?: string; style?: StyleProp<ViewStyle> }) {
   const t = useWords();
   const go = useGo();
   const { day } = useFormats();
@@ -19,11 +20,12 @@ export function DeletionNotices({ workspaceId }: { workspaceId?: string }) {
     .filter(Boolean)
     .join(" ");
   if (!message) return null;
+  const notice = <Notice tone="danger" icon="trash-outline" message={message} />;
+  if (!accountPurgeAt && workspace?.role !== "admin") return <View style={style}>{notice}</View>;
   return (
-    <Notice tone="danger" icon="trash-outline" message={message}>
-      {accountPurgeAt || workspace?.role === "admin" ? (
-        <Button look="secondary" label={t("vessels.reviewDeletion")} onPress={() => go.navigate("Deletion")} />
-      ) : null}
-    </Notice>
+    <Line gap="xs" style={style}>
+      <Column grow>{notice}</Column>
+      <IconButton icon="chevron-forward" label={t("vessels.reviewDeletion")} onPress={() => go.navigate("Deletion")} />
+    </Line>
   );
 }

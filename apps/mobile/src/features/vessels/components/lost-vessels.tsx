@@ -6,6 +6,7 @@ import { queryClient } from "@/services/api/query-client";
 import { useVessels } from "@/services/api/vessels";
 import { workspaceKeys } from "@/services/api/workspaces";
 import { accountData } from "@/services/offline";
+import { forgetFiles } from "@/services/offline/downloads";
 import { useAccount } from "@/store/account-store";
 
 const expected = new Set<string>();
@@ -18,8 +19,12 @@ async function dropFromDevice(kept: Vessel[], lost: Vessel[]): Promise<void> {
   if (!keptIds.includes(useAccount.getState().activeVesselId ?? "")) useAccount.setState({ activeVesselId: null });
   const vesselIds = new Set([...lost.map(({ id }) => id), ...(await accountData().ledger.keepOnly(keptIds))]);
   if (!vesselIds.size) return;
+  for (const id of vesselIds) await forgetFiles(id);
   const mentioned = [...vesselIds, ...lost.map(({ workspaceId }) => workspaceId)];
-  queryClient.removeQueries({ type: "inactive", predicate: ({ queryHash }) => mentioned.some((id) => queryHash.includes(id)) });
+  queryClient.removeQueries({
+    type: "inactive",
+    predicate: ({ queryHash }) => mentioned.some((id) => queryHash.includes(id)),
+  });
   queryClient.removeQueries({ type: "inactive", queryKey: workspaceKeys.fleet });
   await queryClient.invalidateQueries({ queryKey: workspaceKeys.all });
 }

@@ -1,6 +1,6 @@
 import type { Vessel } from "@ledger/shared";
 import { useState } from "react";
-import { Column, Icon, IconButton, Line, Text, TopBar, Touch } from "@/components/ui";
+import { Column, Icon, IconButton, Line, pageColumn, Text, TopBar, Touch } from "@/components/ui";
 import { useWords } from "@/i18n";
 import { useGo } from "@/lib/screens";
 import { useWorkspaces } from "@/services/api/workspaces";
@@ -38,7 +38,7 @@ export function VesselHeader({ vessel }: { vessel: Vessel }) {
         </Touch>
         <IconButton icon="settings-outline" label={t("settings.title")} onPress={() => go.navigate("Settings")} />
       </TopBar>
-      <DeletionNotices workspaceId={vessel.workspaceId} />
+      <DeletionNotices workspaceId={vessel.workspaceId} style={[pageColumn, { paddingVertical: space.sm }]} />
       {switching && <VesselSwitcher active={vessel} onClose={() => setSwitching(false)} />}
     </>
   );
