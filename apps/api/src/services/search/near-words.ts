@@ -1,6 +1,8 @@
+import { normalizeFaultCode } from "@ledger/shared";
 import { distance } from "fastest-levenshtein";
 import { phrasesIn } from "../../lib/manual-text/glossary";
 import type { TextLanguage } from "../../lib/manual-text/languages";
+import { codeTerm } from "../../lib/manual-text/postings";
 import type { Manual } from "./shelf";
 
 const SHORTEST = 4;
@@ -34,4 +36,13 @@ export function respellings(stem: string, language: TextLanguage, manuals: Manua
 export function longerForms(stem: string, manuals: Manual[]): string[] {
   if (stem.length <= SHORTEST) return [];
   return [...new Set(manuals.flatMap(({ postings }) => postings.startingWith(stem)))].slice(0, MOST_MATCHES);
+}
+
+/** What a number or code may also be printed as: 13 as 013, `1000c` as 0x0001000C, SPN 110 with any FMI. */
+export function otherNumberings(word: string, manuals: Manual[]): string[] {
+  if (/^\d{1,3}$/.test(word)) return [1, 2, 3].map((width) => String(Number(word)).padStart(width, "0"));
+  if (/^\d[\da-f]{3,}$/.test(word)) return [codeTerm(normalizeFaultCode(word))];
+  if (!/^(?:spn|p?[ps]id)\d/.test(word)) return [];
+  const family = codeTerm(word.replace(/ fmi\d+$/, ""));
+  return [family, ...manuals.flatMap(({ postings }) => postings.startingWith(`${family} `))];
 }

@@ -6,7 +6,7 @@ import { log } from "../../lib/log";
 import type { TextLanguage } from "../../lib/manual-text/languages";
 import type { StoredPage } from "../../workers/pdf.worker";
 import { markUnreadable, publish, whilePending } from "./progress";
-import { drawnPage, loadFile, ocrWorkers, pdfWorkers, THREADS } from "./workers";
+import { drawnPage, loadFile, ocrWorkers, pdfWorkers, OCR_THREADS } from "./workers";
 
 const PAGE_LIMIT_MS = 3 * MINUTE;
 const PICTURE_SIDE = 3000;
@@ -49,7 +49,7 @@ async function recognisePage(
 async function readSomePages(document: Rows.Document, stopping: AbortSignal): Promise<void> {
   const documentId = document.id;
   const waiting = { documentId, awaitsOcr: true };
-  const turn = await db().documentPage.findMany({ where: waiting, orderBy: { page: "asc" }, take: THREADS });
+  const turn = await db().documentPage.findMany({ where: waiting, orderBy: { page: "asc" }, take: OCR_THREADS });
   const before = await db().documentPage.findFirst({ where: { documentId, page: (turn[0]?.page ?? 0) - 1 } });
   const bytes = await loadFile(document.fileKey);
   await Promise.all(

@@ -1,10 +1,10 @@
-import { findFaultCodes, normalizeFaultCode, parseFaultCodes } from "@ledger/shared";
+import { findFaultCodes, parseFaultCodes } from "@ledger/shared";
 import { TEXT_LANGUAGES, VAGUE_WORDS, type TextLanguage } from "../../lib/manual-text/languages";
 import { codeTerm } from "../../lib/manual-text/postings";
 import { stem } from "../../lib/manual-text/stem";
 import { tokensOf, type Token } from "../../lib/manual-text/terms";
 import { namesOf, type Item } from "./named-items";
-import { longerForms, respellings } from "./near-words";
+import { longerForms, otherNumberings, respellings } from "./near-words";
 import { asksHowMuch, wantedTrait, type Wanted } from "./question-kind";
 import type { Manual } from "./shelf";
 
@@ -81,8 +81,7 @@ function termsFor(
   );
   if (!token.concepts.length && !isHeld(manuals, token.stem))
     add(respellings(token.stem, language, manuals), SURENESS.respelt);
-  // `1000c` may be the code 0x0001000C.
-  add(/^\d[\da-f]{3,}$/.test(token.word) ? [codeTerm(normalizeFaultCode(token.word))] : [], SURENESS.same);
+  add(otherNumberings(token.word, manuals), SURENESS.respelt);
   add(token.concepts, SURENESS.concept);
   return terms.set(token.stem, SURENESS.same);
 }
@@ -105,8 +104,12 @@ export function understand({ text, faultCode, language }: Asked, manuals: Manual
   const codes = [...parseFaultCodes(faultCode), ...inText].filter(
     ({ normal }) => /\d/.test(normal) || normal.length <= 3,
   );
-  for (const { typed, normal } of codes.slice(0, MAX_CODES))
+  for (const { typed, normal } of codes.slice(0, MAX_CODES)) {
     add(codeTerm(normal), typed, "code", WEIGHT.code, new Map([[codeTerm(normal), 1]]));
+    // Kept apart from the code itself, so that a near miss is never reported as a match.
+    const kin = otherNumberings(normal, manuals).map((term): [string, number] => [term, SURENESS.related]);
+    if (kin.some(([term]) => isHeld(manuals, term))) add(`~${normal}`, "", "word", WEIGHT.word, new Map(kin));
+  }
 
   tokens.forEach((token, index) => {
     const whole = tokens.find(

@@ -5,7 +5,7 @@ import { PDF_REFUSALS } from "../../lib/pdf/pdfium";
 import type { StoredPage } from "../../workers/pdf.worker";
 import { queueOcr } from "./ocr-job";
 import { markUnreadable, publish, whilePending } from "./progress";
-import { loadFile, pdfWorkers, THREADS } from "./workers";
+import { loadFile, pdfWorkers, PDF_THREADS } from "./workers";
 
 export const MAX_PAGES = 5000;
 const TIME_LIMIT_MS = 5 * MINUTE;
@@ -40,7 +40,7 @@ async function readTextLayer(document: Rows.Document, signal: AbortSignal): Prom
     const bytes = await loadFile(document.fileKey);
     const pageCount = await pdfWorkers.run("countPages", bytes, signal);
     if (pageCount > MAX_PAGES) return markUnreadable(document, "too_long", pageCount);
-    const step = Math.min(PAGES_AT_ONCE, Math.ceil(pageCount / THREADS));
+    const step = Math.min(PAGES_AT_ONCE, Math.ceil(pageCount / PDF_THREADS));
     let next = 1;
     const readOn = async (): Promise<void> => {
       while (next <= pageCount) {
@@ -49,7 +49,7 @@ async function readTextLayer(document: Rows.Document, signal: AbortSignal): Prom
         keep(await pdfWorkers.run("readText", { bytes, from, to: Math.min(next - 1, pageCount) }, signal));
       }
     };
-    await Promise.all(Array.from({ length: THREADS }, readOn));
+    await Promise.all(Array.from({ length: PDF_THREADS }, readOn));
   } else keep([PICTURE]);
 
   pages.sort((a, b) => a.page - b.page);

@@ -4,15 +4,17 @@ import { MINUTE } from "../../lib/clock";
 import { fileStore } from "../../lib/file-store";
 import { workerPool } from "../../lib/worker-pool";
 
-export const THREADS = availableParallelism() > 2 ? 2 : 1;
+/** One core is left for requests. OCR takes fewer, since it runs for long and needs much memory. */
+export const PDF_THREADS = Math.max(1, Math.min(availableParallelism() - 1, 3));
+export const OCR_THREADS = Math.min(PDF_THREADS, 2);
 
 export const pdfWorkers = workerPool<typeof import("../../workers/pdf.worker")>("pdf", {
-  maxThreads: THREADS,
+  maxThreads: PDF_THREADS,
   idleTimeout: MINUTE / 2,
 });
 
 export const ocrWorkers = workerPool<typeof import("../../workers/ocr.worker")>("ocr", {
-  maxThreads: THREADS,
+  maxThreads: OCR_THREADS,
   idleTimeout: MINUTE / 6,
   // Tesseract answers from a thread of its own, whose messages a blocked worker would never see.
   atomics: "disabled",
