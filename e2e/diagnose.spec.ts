@@ -103,6 +103,8 @@ test("text does not wait for a photo, which joins its message once it gets throu
   letThrough();
   await expect.poll(async () => (await ownMessages(owner)).flatMap(({ photoKeys }) => photoKeys)).toHaveLength(1);
   await expect(button(page, "Photo 1")).toHaveCount(1);
+  await press(page, "Dispatch Specialist");
+  await expect(button(page, "Generate PDF")).toBeVisible();
 });
 
 test("a reply goes on arriving while the user is elsewhere", async ({ page, owner }) => {

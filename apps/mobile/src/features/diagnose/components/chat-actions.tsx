@@ -36,7 +36,7 @@ export function DispatchButton({ chat }: { chat: Chat }) {
   return (
     <Button
       look={isAdvised ? "primary" : "secondary"}
-      label={t("diagnose.dispatch")}
+      label={t("orders.dispatch")}
       onPress={() => go.navigate("Dispatch", { vesselId, sessionId })}
     />
   );
