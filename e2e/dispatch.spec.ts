@@ -91,6 +91,9 @@ test("from the chat to the shop in five taps at most, and back into the service 
   const yard = await (await browser.newContext({ javaScriptEnabled: false })).newPage();
   await yard.goto(/http\S+\/w\/\S+/.exec(mail.text)[0]);
   await expect(yard.getByRole("heading", { name: `Ordine di lavoro ${firstNumber}` })).toBeVisible();
+  const photo = yard.getByRole("img", { name: "Foto 1" });
+  for (const address of [await photo.getAttribute("src"), await photo.locator("..").getAttribute("href")])
+    expect((await fetch(new URL(address, yard.url()))).headers.get("content-type")).toBe("image/jpeg");
   await yard.getByText("Abbiamo finito").click();
   await yard.getByLabel("Lavoro eseguito").fill("Girante sostituita");
   await yard.getByLabel("Totale").fill("1.250,50");

@@ -28,6 +28,9 @@ pdfmake.setFonts({ Roboto: { normal: [normal], bold: [bold] } } as unknown as TF
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy(() => false);
 
+/** Signs that mechanics type and the font lacks. */
+const STAND_INS: Record<string, string> = { "→": "->", "←": "<-", "⌀": "Ø", "℃": "°C", "℉": "°F", "\u2011": "-" };
+
 /** Shows a character that the font lacks by its code, and notes it in `missing`. */
 function printable(text: string, missing: Set<string>): string {
   return text
@@ -38,12 +41,19 @@ function printable(text: string, missing: Set<string>): string {
       const point = character.codePointAt(0) ?? 0;
       if (character !== "\t" && normal.hasGlyphForCodePoint(point)) return character;
       if (/\s/.test(character)) return " ";
+      const standIn = STAND_INS[character];
+      if (standIn) return standIn;
       missing.add(character);
       return `[U+${point.toString(16).toUpperCase().padStart(4, "0")}]`;
     });
 }
 
-export async function render({ sheet, link, photos, manualPages }: PdfTask): Promise<{ pdf: Uint8Array; unprintable: string }> {
+export async function render({
+  sheet,
+  link,
+  photos,
+  manualPages,
+}: PdfTask): Promise<{ pdf: Uint8Array; unprintable: string }> {
   const missing = new Set<string>();
   const words = JSON.parse(JSON.stringify(sheet), (_key, value: unknown) =>
     typeof value === "string" ? printable(value, missing) : value,
@@ -62,7 +72,9 @@ export async function render({ sheet, link, photos, manualPages }: PdfTask): Pro
     footnote: missing.size ? translator(sheet.language)("dispatch.unprintableNote") : null,
   });
   // The types know only data URLs, but bytes are taken too.
-  const pdf = await pdfmake.createPdf({ ...definition, images: images as unknown as Record<string, string> }).getBuffer();
+  const pdf = await pdfmake
+    .createPdf({ ...definition, images: images as unknown as Record<string, string> })
+    .getBuffer();
   return { pdf, unprintable: [...missing].slice(0, 20).join(" ") };
 }
 

@@ -48,13 +48,13 @@ a{color:${INK.primary}}
 .prose{white-space:pre-wrap}
 .card{margin:16px 0;padding:16px;background:${INK.paper};border:1px solid ${INK.line};border-radius:20px;overflow:hidden}
 .card>h2:first-child{margin:-16px -16px 12px;padding:12px 16px;background:${INK.tint};border-bottom:1px solid ${INK.line}}
-.tag{display:inline-block;padding:2px 8px;border:1px solid ${INK.line};border-radius:10px;background:#F0F3F8;font-size:13px;font-weight:700}
+.tag{display:inline-block;margin:2px 0;padding:2px 8px;border:1px solid ${INK.line};border-radius:10px;background:#F0F3F8;font-size:13px;font-weight:700}
 .notice{margin:16px 0;padding:12px;border:1px solid #BBD0EE;border-radius:14px;background:#E6EFFB;color:${INK.primary}}
 .good{color:${INK.good};background:#E6F6EC;border-color:#B1DFC3}
 .warning{color:${INK.warning};background:#FFF6DA;border-color:#E8D089}
 .danger{color:${INK.danger};background:#FDEEEE;border-color:#F0BDBD}
-dl{display:grid;grid-template-columns:minmax(0,2fr) minmax(0,3fr);gap:6px 12px;margin:0}
-dt{color:${INK.muted};font-size:14px}
+dl{display:grid;grid-template-columns:minmax(min-content,1fr) minmax(0,2fr);gap:6px 12px;margin:0}
+dt{color:${INK.muted};font-size:14px;overflow-wrap:normal}
 dd{margin:0}
 table{width:100%;border-collapse:collapse}
 th{color:${INK.muted};font-size:13px;text-align:left}

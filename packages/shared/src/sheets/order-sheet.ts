@@ -92,7 +92,7 @@ export function orderSheet(sources: SheetSources): OrderSheet {
   const moment = `${day(at)}, ${at.toISOString().slice(11, 16)} UTC`;
   const hours =
     equipment && equipment.runHours !== null
-      ? joined(" ", `${figure(equipment.runHours)} h`, equipment.runHoursAt && `(${day(equipment.runHoursAt)})`)
+      ? joined(" ", `${figure(equipment.runHours)}\u00a0h`, equipment.runHoursAt && `(${day(equipment.runHoursAt)})`)
       : null;
   const faultCodes = order.codes.map(({ code }) => code).join(", ");
   const causeFound = order.rootCause !== "" && order.certainty !== "not_found";
@@ -112,7 +112,10 @@ export function orderSheet(sources: SheetSources): OrderSheet {
     ].filter((term): term is string => Boolean(term)),
     vessel: factsOf(t("dispatch.vessel"), [
       [t("dispatch.name"), vessel.name],
-      [t("dispatch.type"), joined(", ", vessel.type, vessel.lengthM && `${figure(vessel.lengthM)} m`, vessel.buildYear)],
+      [
+        t("dispatch.type"),
+        joined(", ", vessel.type, vessel.lengthM && `${figure(vessel.lengthM)}\u00a0m`, vessel.buildYear),
+      ],
       [t("dispatch.hullId"), vessel.hullId],
       [t("dispatch.location"), order.location || t("dispatch.askContact")],
     ]),
@@ -158,16 +161,16 @@ export function orderSheet(sources: SheetSources): OrderSheet {
     parts: tableOf(
       t("dispatch.parts"),
       [
-        [t("dispatch.partNo"), 0.2],
-        [t("dispatch.description"), 0.43],
+        [t("dispatch.partNo"), 0.23],
+        [t("dispatch.description"), 0.4],
         [t("dispatch.qty"), 0.1],
         [t("dispatch.source"), 0.27],
       ],
       order.parts.map(({ partNo, desc, qty, source }) => [
-        partNo ?? "–",
+        partNo ?? t("dispatch.noNumber"),
         say(desc),
         figure(qty),
-        partNo ? describeSource(source, t) : t("dispatch.noNumber"),
+        describeSource(source, t),
       ]),
     ),
     tools: order.tools.map(say),

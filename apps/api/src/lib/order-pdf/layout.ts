@@ -23,7 +23,7 @@ const MARGIN = 40;
 const GUTTER = 16;
 const CELL_PADDING = 5;
 const LABEL_WIDTH = 78;
-const PHOTO_HEIGHT = 190;
+const PHOTO_HEIGHT = 187;
 const CHARACTERS_PER_LINE = 95;
 /** How many lines the fault and the cause may each take before the rest moves behind page one. */
 const PASSAGE_LINES = 7;

@@ -181,6 +181,27 @@ describe("the PDF", () => {
     expect((await owner.ok("getDraftSheet", { id })).html).toMatch(/ENTWURF[^]*&#60;b&#62;25/);
   });
 
+  test("playbook words are translated until edited, and a cited manual page can be attached", async () => {
+    const symptom = "Generator overheats, little water from the exhaust. The impeller is broken.";
+    const { owner, id, order, vesselId } = await issuedOrder({ symptom }, { language: "de" });
+    const pagesNow = async () => readPdf(await pdfOf(owner, id));
+    expect(order.rootCause).toMatch(/^Seawater pump impeller/);
+    expect((await pagesNow())[0].text).toContain("Impeller der Seewasserpumpe");
+
+    const file = new File([await pdfOf(owner, id)], "guide.pdf");
+    const guide = await owner.ok("createDocument", { vesselId, kind: "receipt", title: "Guide", file });
+    await db().workOrder.update({
+      where: { id },
+      data: { citations: [1, 99].map((page) => ({ documentId: guide.id, page })) },
+    });
+    const rootCause = `${order.rootCause}, two vanes gone`;
+    await owner.ok("updateWorkOrder", { id, rootCause, withManualPages: true });
+    await owner.ok("issueWorkOrder", { id });
+    const pages = await pagesNow();
+    expect(pages[0].text).toContain(rootCause);
+    expect(pages.at(-1).text).toContain("Guide, S. 1");
+  });
+
   test("a long order keeps page one for quoting, loses nothing, and stays under 5 MB", async () => {
     const { owner, id, vesselId } = await issuedOrder();
     const photoKeys = [];

@@ -48,7 +48,7 @@ export function orderMailWords(sheet: OrderSheet, revision: number, sender: stri
     t("dispatch.mail.lead", { sender }) + (revised ? ` ${t("dispatch.mail.replaces")}` : ""),
     [sheet.urgency, ...sheet.terms].join(" · "),
   ];
-  const parts = sheet.parts.rows.map(([partNo, desc, qty]) => `${qty} × ${desc} (${partNo})`.replace(/ \(–\)$/, ""));
+  const parts = sheet.parts.rows.map(([partNo, desc, qty]) => `${qty} × ${desc} (${partNo})`);
   return compose(sheet, marks, lead, link, [
     ...sheet.passages,
     ...[sheet.vessel, sheet.equipment].map(factsSection),

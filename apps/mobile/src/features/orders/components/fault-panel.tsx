@@ -28,7 +28,7 @@ export function FaultPanel({ draft }: { draft: Draft }) {
         draft={draft}
         field="rootCause"
         label={t("dispatch.cause")}
-        placeholder={t("dispatch.certainty.not_found")}
+        hint={order.rootCause ? undefined : t("orders.causeHint")}
         maxLength={MAX_PROSE_LENGTH}
         multiline
       />

@@ -23,6 +23,7 @@ export function PdfPanel({ order }: { order: WorkOrder }) {
       {last.unprintable ? (
         <Notice tone="warning" message={t("orders.unprintable", { characters: last.unprintable })} />
       ) : null}
+      <LanguageNote language={last.language} />
       <Panel
         flush
         title={`${t("orders.pdf")} · ${t("dispatch.revision", { revision: last.revision })}`}
@@ -53,7 +54,6 @@ export function PdfPanel({ order }: { order: WorkOrder }) {
           />
         ))}
       </Panel>
-      <LanguageNote language={last.language} />
     </>
   );
 }

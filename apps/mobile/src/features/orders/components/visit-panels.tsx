@@ -34,17 +34,12 @@ export function VisitPanels({ draft }: { draft: Draft }) {
     <>
       <Panel title={t("orders.visit")} icon="location-outline">
         <LastPlace draft={draft} />
-        <DraftText
-          draft={draft}
-          field="location"
-          label={t("dispatch.location")}
-          placeholder={t("orders.locationHint")}
-        />
+        <DraftText draft={draft} field="location" label={t("dispatch.location")} hint={t("orders.locationHint")} />
         <DraftText
           draft={draft}
           field="accessNotes"
           label={t("dispatch.access")}
-          placeholder={t("orders.accessHint")}
+          hint={t("orders.accessHint")}
           maxLength={MAX_ORDER_NOTE_LENGTH}
           multiline
         />

@@ -3,6 +3,7 @@ import { ask, Button } from "@/components/ui";
 import { useWords } from "@/i18n";
 import { useGo } from "@/lib/screens";
 import { useServerStatus } from "@/services/api/server-status";
+import { StatusButton } from "../components/status-button";
 import { actOn } from "./order-actions";
 import { shareOrderPdf } from "./order-pdf";
 
@@ -22,13 +23,6 @@ export function useNextAction(order: WorkOrder) {
     // No share sheet says whether the file reached anyone.
     const question = { title: t("orders.sharedTitle"), yes: t("orders.sharedYes"), no: t("orders.sharedNo") };
     if (await ask(question)) await actOn(order, "sendWorkOrder", { via: "share" });
-  }
-
-  async function complete(): Promise<void> {
-    if (!(await ask({ title: t("orders.completeTitle"), body: t("orders.completeBody"), yes: t("orders.complete") })))
-      return;
-    await actOn(order, "setWorkOrderStatus", { status: "completed" });
-    openRecord();
   }
 
   if (order.recordState === "offered")
@@ -63,9 +57,5 @@ export function useNextAction(order: WorkOrder) {
         />
       </>
     );
-  if (status === "sent")
-    return (
-      <Button label={t("orders.start")} onPress={() => actOn(order, "setWorkOrderStatus", { status: "in_progress" })} />
-    );
-  return <Button icon="checkmark" label={t("orders.complete")} onPress={complete} />;
+  return <StatusButton order={order} />;
 }

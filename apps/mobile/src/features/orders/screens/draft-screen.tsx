@@ -95,9 +95,9 @@ function DraftPage({ stored }: { stored: WorkOrder }) {
       <ShopPanel draft={draft} />
       <FaultPanel draft={draft} />
       <CodesPanel draft={draft} />
-      <ChecksPanel draft={draft} />
       <PartsPanel draft={draft} />
       <ToolsPanel draft={draft} />
+      <ChecksPanel draft={draft} />
       <Panel title={t("dispatch.photos")} icon="camera-outline">
         <PhotoStrip
           photoKeys={photoKeys}

@@ -9,6 +9,7 @@ import { ChatMovedOn, ShopNotices } from "../components/order-notices";
 import { OrderTags } from "../components/order-tags";
 import { PdfPanel } from "../components/pdf-panel";
 import { ShopCard } from "../components/shop-card";
+import { StatusButton } from "../components/status-button";
 import { WithOrder } from "../components/with-order";
 import { actOn } from "../hooks/order-actions";
 import { useNextAction } from "../hooks/use-next-action";
@@ -85,6 +86,8 @@ function OrderPage({ order }: { order: WorkOrder }) {
   const nextAction = useNextAction(order);
   const item = useRow("equipment", order.equipmentId);
   const { id: orderId, vesselId, status } = order;
+  // The footer then offers to issue or send, which must not stand in the way of finishing the job.
+  const shopLacksChanges = order.revising || order.sentRevision !== order.revision;
 
   async function cancel(): Promise<void> {
     const question = { title: t("orders.cancelTitle"), yes: t("orders.cancel"), no: t("orders.keep"), danger: true };
@@ -123,6 +126,7 @@ function OrderPage({ order }: { order: WorkOrder }) {
       {order.revision > 0 && <ShopCard order={order} />}
       <Related order={order} />
       <OrderEvents events={order.events} />
+      {mayDispatch && shopLacksChanges && <StatusButton order={order} look="secondary" />}
       {mayDispatch && orderMayMove(status, "cancelled") && (
         <Button look="danger" label={t("orders.cancel")} onPress={cancel} />
       )}
