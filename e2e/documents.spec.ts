@@ -54,12 +54,15 @@ test("acceptance 5: a manual linked to the generator is on its Documents tab and
   await press(page, "Upload documents");
   await choose(page, { name: "Kohler 20-EFOZD.pdf", mimeType: "application/pdf", buffer: await manualPdf() });
   await expect(page.getByRole("button", { name: "Kohler 20EFOZD" })).toBeVisible();
+  await field(page, "Title").fill("Genset manual");
+  await press(page, "Back");
+  await press(page, "Keep editing");
   await press(page, "Upload 1 file");
   await expect(shown(page, /8 pages/)).toBeVisible();
 
   await page.goto(`/app/vessels/${owner.vessel.id}/equipment/${item.id}`);
   await press(page, /^Documents/, "radio");
-  await shown(page, "Kohler 20-EFOZD.pdf").click();
+  await shown(page, "Genset manual").click();
   await expect(viewer(page).locator('.page[data-page-number="1"] canvas').first()).toBeVisible();
   await expect(
     viewer(page)

@@ -1,5 +1,7 @@
 import { itemsNamedIn, MAX_NAME_LENGTH, MAX_UPLOAD_MEGABYTES } from "@ledger/shared";
-import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { z } from "zod";
+import { useLeaveGuard, useSchemaForm } from "@/components/form";
 import { Blank, Button, Captioned, IconButton, Input, Notice, Page, Panel } from "@/components/ui";
 import { useWords } from "@/i18n";
 import type { PickedFile } from "@/lib/file-transfer";
@@ -10,6 +12,9 @@ import { useRows } from "@/services/offline";
 import { useOnline } from "@/store/connection-store";
 import { FileButtons, KindChips, LinkPicker } from "../components/file-fields";
 import { queueUpload, type DocumentDraft } from "../hooks/upload-queue";
+
+/** Nothing in a draft can be invalid; the form is there to ask before what was typed is left behind. */
+const draftsSchema = z.custom<{ drafts: DocumentDraft[] }>();
 
 function DraftCard({ draft, onChange }: { draft: DocumentDraft; onChange(draft?: DocumentDraft): void }) {
   const t = useWords();
@@ -46,7 +51,9 @@ export function UploadScreen() {
   const online = useOnline();
   const { vesselId, equipmentId } = useParams<"UploadDocuments">();
   const items = useRows("equipment");
-  const [drafts, setDrafts] = useState<DocumentDraft[]>([]);
+  const form = useSchemaForm(draftsSchema, { drafts: [] });
+  const drafts = useWatch({ control: form.control, name: "drafts" });
+  useLeaveGuard(form);
   const sendable = drafts.filter(({ file }) => !objectionTo(file));
 
   const draftOf = (file: PickedFile): DocumentDraft => ({
@@ -59,7 +66,12 @@ export function UploadScreen() {
     refuseDuplicate: true,
   });
 
-  function upload(): void {
+  function replace(id: string, changed?: DocumentDraft): void {
+    const after = drafts.flatMap((draft) => (draft.id === id ? (changed ?? []) : draft));
+    form.setValue("drafts", after, { shouldDirty: true });
+  }
+
+  async function upload(): Promise<void> {
     for (const draft of sendable)
       queueUpload({ ...draft, title: draft.title.trim() || draft.file.name.slice(0, MAX_NAME_LENGTH) });
     go.goBack();
@@ -74,7 +86,7 @@ export function UploadScreen() {
             icon="cloud-upload-outline"
             label={t("documents.upload.send", { count: sendable.length })}
             disabled={!online}
-            onPress={upload}
+            onPress={() => form.submit(upload)}
           />
         )
       }
@@ -84,15 +96,9 @@ export function UploadScreen() {
         <Blank icon="cloud-upload-outline" message={t("documents.upload.hint", { limit: MAX_UPLOAD_MEGABYTES })} />
       )}
       {drafts.map((draft) => (
-        <DraftCard
-          key={draft.id}
-          draft={draft}
-          onChange={(changed) =>
-            setDrafts((all) => all.flatMap((other) => (other.id === draft.id ? (changed ?? []) : other)))
-          }
-        />
+        <DraftCard key={draft.id} draft={draft} onChange={(changed) => replace(draft.id, changed)} />
       ))}
-      <FileButtons onPicked={(files) => setDrafts([...drafts, ...files.map(draftOf)])} />
+      <FileButtons onPicked={(files) => form.setValue("drafts", [...drafts, ...files.map(draftOf)])} />
     </Page>
   );
 }
