@@ -1,13 +1,22 @@
 import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
 import type { Language } from "@ledger/shared";
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 import { createWorker, OEM, PSM, type Line, type Worker } from "tesseract.js";
 import { languageOf, withLanguages } from "../lib/manual-text/language-of";
 import type { TextLanguage } from "../lib/manual-text/languages";
 import { layOut } from "../lib/page-layout";
 import { blocksText, type Block } from "../lib/page-layout/blocks";
 import type { Word } from "../lib/page-layout/geometry";
+import { drawPage, withPdf } from "../lib/pdf/pdfium";
+
+export interface Scan {
+  bytes: Uint8Array;
+  isPdf: boolean;
+  page: number;
+  /** The language of the page before. */
+  expected: TextLanguage;
+}
 
 interface Attempt {
   blocks: Block[];
@@ -22,6 +31,12 @@ const SURE = 70;
 const NOISE = 25;
 /** Fewer sure letters than this, and the page may be a drawing with scattered labels. */
 const SPARSE = 200;
+
+const DOTS_PER_POINT = 200 / 72;
+const LONG_SIDE = { least: 2000, picture: 3000, most: 3600 };
+
+// Tesseract's thread would keep this process alive after a server that was killed.
+process.on("disconnect", () => process.exit());
 
 let engine: { language: Language; worker: Worker } | undefined;
 
@@ -76,14 +91,24 @@ async function attempt(image: Uint8Array, language: Language, degrees: number, m
 const better = (a: Attempt, b: Attempt): Attempt => (b.sure > a.sure ? b : a);
 const readsWell = ({ sure, letters }: Attempt): boolean => sure > 20 && sure > letters * 0.4;
 
-/** Reads a picture whichever way up it lies. `expected` is the language of the pages before it. */
-export async function recognise({
-  image,
-  expected,
-}: {
-  image: Uint8Array;
-  expected: TextLanguage;
-}): Promise<{ blocks: Block[]; language: TextLanguage }> {
+async function pictureOf({ bytes, isPdf, page }: Scan): Promise<Sharp> {
+  if (!isPdf)
+    return sharp(bytes)
+      .resize(LONG_SIDE.picture, LONG_SIDE.picture, { fit: "inside" })
+      .flatten({ background: "white" });
+  const { data, ...raw } = await withPdf(bytes, (pdf) =>
+    drawPage(pdf, page, (across, down) => {
+      const long = Math.max(across, down);
+      return (across / long) * Math.min(Math.max(long * DOTS_PER_POINT, LONG_SIDE.least), LONG_SIDE.most);
+    }),
+  );
+  return sharp(data, { raw }).removeAlpha();
+}
+
+/** Reads a page whichever way up it lies. */
+export async function recognise(scan: Scan): Promise<{ blocks: Block[]; language: TextLanguage }> {
+  const { expected } = scan;
+  const image = await (await pictureOf(scan)).toColourspace("b-w").png({ compressionLevel: 1 }).toBuffer();
   const model = expected === "other" ? "en" : expected;
   let best = await attempt(image, model, 0);
   for (const degrees of [90, 270, 180]) if (!readsWell(best)) best = better(best, await attempt(image, model, degrees));

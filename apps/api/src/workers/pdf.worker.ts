@@ -15,9 +15,6 @@ export interface StoredPage {
   awaitsOcr: boolean;
 }
 
-const OCR_DOTS_PER_POINT = 200 / 72;
-const OCR_LONG_SIDE = { least: 2000, most: 3600 };
-
 /** Little text beside a large picture or lettering drawn as outlines, or text in a font that maps to no letters. */
 function needsOcr(text: string, { pictured, paths }: Drawing): boolean {
   const letters = text.replace(/[^\p{L}\p{N}]+/gu, "").length;
@@ -49,13 +46,5 @@ export function readText({ bytes, from, to }: { bytes: Uint8Array; from: number;
 export const buildIndex = (pages: StoredPage[]): PackedIndex =>
   packIndex(pages.map(({ page, language, blocks }): PageContent => ({ page, language, blocks: JSON.parse(blocks) })));
 
-/** Without a `width`, at the size that suits OCR. */
-export function draw({ bytes, page, width }: { bytes: Uint8Array; page: number; width?: number }): Promise<Bitmap> {
-  return withPdf(bytes, (pdf) =>
-    drawPage(pdf, page, (across, down) => {
-      const long = Math.max(across, down);
-      const pixels = Math.min(Math.max(long * OCR_DOTS_PER_POINT, OCR_LONG_SIDE.least), OCR_LONG_SIDE.most);
-      return width ?? (across * pixels) / long;
-    }),
-  );
-}
+export const draw = ({ bytes, page, width }: { bytes: Uint8Array; page: number; width: number }): Promise<Bitmap> =>
+  withPdf(bytes, (pdf) => drawPage(pdf, page, () => width));

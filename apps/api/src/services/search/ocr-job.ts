@@ -1,15 +1,16 @@
-import sharp from "sharp";
+import { PDF_TYPE } from "@ledger/shared";
 import { MINUTE } from "../../lib/clock";
 import { db, transaction, type Rows } from "../../lib/database";
 import { enqueue, withdraw, type JobKind } from "../../lib/jobs/queue";
 import { log } from "../../lib/log";
 import type { TextLanguage } from "../../lib/manual-text/languages";
+import type { Scan } from "../../workers/ocr.worker";
 import type { StoredPage } from "../../workers/pdf.worker";
 import { markUnreadable, publish, whilePending } from "./progress";
-import { drawnPage, loadFile, ocrWorkers, pdfWorkers, OCR_THREADS } from "./workers";
+import { loadFile, ocrWorkers, pdfWorkers, OCR_THREADS } from "./workers";
 
 const PAGE_LIMIT_MS = 3 * MINUTE;
-const PICTURE_SIDE = 3000;
+const TRIES = 2;
 /** The index is rebuilt, and progress reaches the devices, about this many times for a long scan. */
 const UPDATES = 20;
 
@@ -20,30 +21,19 @@ const nextDocument = (workspaceId: string): Promise<Rows.Document | null> =>
     orderBy: [{ pageCount: "asc" }, { id: "asc" }],
   });
 
-async function recognisePage(
-  document: Rows.Document,
-  bytes: Uint8Array,
-  page: number,
-  expected: TextLanguage,
-  stopping: AbortSignal,
-) {
-  try {
-    const picture =
-      document.mimeType === "application/pdf"
-        ? await drawnPage(bytes, page)
-        : sharp(Buffer.from(bytes))
-            .resize(PICTURE_SIDE, PICTURE_SIDE, { fit: "inside" })
-            .flatten({ background: "white" });
-    const image = await picture.toColourspace("b-w").png({ compressionLevel: 1 }).toBuffer();
-    const signal = AbortSignal.any([stopping, AbortSignal.timeout(PAGE_LIMIT_MS)]);
-    const { blocks, language } = await ocrWorkers.run("recognise", { image, expected }, signal);
-    return blocks.length ? { blocks: JSON.stringify(blocks), language } : {};
-  } catch (err) {
-    if (stopping.aborted) throw err;
-    // One bad page must not cost the rest of the manual.
-    log.warn({ err, documentId: document.id, page }, "page not recognised");
-    return {};
+/** A page that fails twice is left as it was: one bad page must not cost the rest of the manual. */
+async function recognisePage(scan: Scan, stopping: AbortSignal): Promise<Partial<StoredPage>> {
+  for (let tries = 0; tries < TRIES; tries++) {
+    try {
+      const signal = AbortSignal.any([stopping, AbortSignal.timeout(PAGE_LIMIT_MS)]);
+      const { blocks, language } = await ocrWorkers.run("recognise", scan, signal);
+      return blocks.length ? { blocks: JSON.stringify(blocks), language } : {};
+    } catch (err) {
+      if (stopping.aborted) throw err;
+      log.warn({ err, page: scan.page }, "page not recognised");
+    }
   }
+  return {};
 }
 
 async function readSomePages(document: Rows.Document, stopping: AbortSignal): Promise<void> {
@@ -54,7 +44,8 @@ async function readSomePages(document: Rows.Document, stopping: AbortSignal): Pr
   const bytes = await loadFile(document.fileKey);
   await Promise.all(
     turn.map(async ({ page, language }) => {
-      const read = await recognisePage(document, bytes, page, (before?.language ?? language) as TextLanguage, stopping);
+      const expected = (before?.language ?? language) as TextLanguage;
+      const read = await recognisePage({ bytes, isPdf: document.mimeType === PDF_TYPE, page, expected }, stopping);
       await db().documentPage.updateMany({ where: { documentId, page }, data: { ...read, awaitsOcr: false } });
     }),
   );

@@ -1,3 +1,4 @@
+import { PDF_TYPE } from "@ledger/shared";
 import { MINUTE } from "../../lib/clock";
 import { db, type Rows } from "../../lib/database";
 import type { JobKind } from "../../lib/jobs/queue";
@@ -36,7 +37,7 @@ async function readTextLayer(document: Rows.Document, signal: AbortSignal): Prom
     stored.push(writing);
   };
 
-  if (document.mimeType === "application/pdf") {
+  if (document.mimeType === PDF_TYPE) {
     const bytes = await loadFile(document.fileKey);
     const pageCount = await pdfWorkers.run("countPages", bytes, signal);
     if (pageCount > MAX_PAGES) return markUnreadable(document, "too_long", pageCount);

@@ -1,8 +1,8 @@
 import { availableParallelism } from "node:os";
-import sharp, { type Sharp } from "sharp";
+import sharp from "sharp";
 import { MINUTE } from "../../lib/clock";
 import { fileStore } from "../../lib/file-store";
-import { workerPool } from "../../lib/worker-pool";
+import { processPool, workerPool } from "../../lib/worker-pool";
 
 /** One core is left for requests. OCR takes fewer, since it runs for long and needs much memory. */
 export const PDF_THREADS = Math.max(1, Math.min(availableParallelism() - 1, 3));
@@ -13,11 +13,9 @@ export const pdfWorkers = workerPool<typeof import("../../workers/pdf.worker")>(
   idleTimeout: MINUTE / 2,
 });
 
-export const ocrWorkers = workerPool<typeof import("../../workers/ocr.worker")>("ocr", {
+export const ocrWorkers = processPool<typeof import("../../workers/ocr.worker")>("ocr", {
   maxThreads: OCR_THREADS,
   idleTimeout: MINUTE / 6,
-  // Tesseract answers from a thread of its own, whose messages a blocked worker would never see.
-  atomics: "disabled",
 });
 
 const DRAWING_LIMIT_MS = MINUTE;
@@ -33,11 +31,8 @@ export async function loadFile(fileKey: string): Promise<Uint8Array> {
   return bytes;
 }
 
-export async function drawnPage(bytes: Uint8Array, page: number, width?: number): Promise<Sharp> {
-  const { data, ...raw } = await pdfWorkers.run("draw", { bytes, page, width }, AbortSignal.timeout(DRAWING_LIMIT_MS));
-  return sharp(data, { raw }).removeAlpha();
-}
-
 export async function renderPage(fileKey: string, page: number, width: number): Promise<Buffer> {
-  return (await drawnPage(await loadFile(fileKey), page, width)).jpeg({ quality: 80 }).toBuffer();
+  const task = { bytes: await loadFile(fileKey), page, width };
+  const { data, ...raw } = await pdfWorkers.run("draw", task, AbortSignal.timeout(DRAWING_LIMIT_MS));
+  return sharp(data, { raw }).removeAlpha().jpeg({ quality: 80 }).toBuffer();
 }
