@@ -72,6 +72,8 @@ test("acceptance 3: logging 1250 h makes a 250 h task due on the vessel's home",
   await expect(shown(page, "Nothing is due")).toBeVisible();
   await press(page, "Service history");
   await expect(shown(page, "1,250.50 EUR")).toBeVisible();
+  await press(page, /^Oil change/);
+  await expect(shown(page, "Harbour Diesel", { exact: true })).toBeVisible();
 });
 
 test("offline, the due rule follows a correction and a replaced meter, and the server ends up agreeing", async ({

@@ -20,7 +20,7 @@ export function CountTile({ label, count, icon, onPress }: Props) {
         <Text variant="title" ink="primary">
           {count}
         </Text>
-        <Icon name={icon} ink="muted" />
+        {count < 1000 && <Icon name={icon} ink="muted" />}
       </Line>
       <Text variant="caption" ink="muted">
         {label}
