@@ -31,7 +31,7 @@ async function newWorld() {
   const byName = {
     ...{ workspaceId: vessel.workspaceId, vesselId: vessel.id, equipmentId: equipment.id, documentId: document.id },
     ...{ sessionId: session.id, shopId: shop.id, key: photo.key, photoKey: photo.key, token: seat.inviteToken },
-    ...{ email: owner.email, password: owner.password, confirmName: vessel.name },
+    ...{ email: owner.email, password: owner.password, currentPassword: owner.password, confirmName: vessel.name },
   };
   // What a path's parameter names, by the word before it.
   const byPath = {
@@ -42,6 +42,8 @@ async function newWorld() {
   };
   const knownIn = (route) => (name) => {
     const [, noun] = new RegExp(`/([\\w-]+)/:${name}\\b`).exec(route.path) ?? [];
+    if (name === "inviteEmail" || (name === "email" && route === contract.signUp))
+      return `${randomUUID()}@example.test`;
     return byPath[noun] ?? byName[name] ?? (/^id$|Id$/.test(name) ? randomUUID() : undefined);
   };
   return { owner, knownIn };
@@ -124,5 +126,6 @@ test.each(Object.entries(contract))("%s: bad input gives no server error and no 
     if (status >= 400) expect.soft(after, `rows after refusing ${sent}`).toEqual(before);
     before = after;
   }
-  if (process.env.SHOW) console.log("STATUS", name, [...statuses].join());
+  const pastTheDoor = [...statuses].some((status) => status < 400 || status === 409 || status === 410);
+  expect(pastTheDoor, `the good input reaches the service; the answers were ${[...statuses]}`).toBe(true);
 });

@@ -1,11 +1,13 @@
 import { execFileSync } from "node:child_process";
-import { expect, test } from "vitest";
+import { setTimeout as pause } from "node:timers/promises";
+import { expect, onTestFinished, test } from "vitest";
 import { TestClient } from "../apps/api/test/client";
+import { startMailbox } from "../apps/api/test/mailbox";
 import { scratchServer, scratchStorage } from "../apps/api/test/scratch";
 import { CLI } from "../apps/api/test/server-process";
 import { relayTo } from "./support/relay";
 import { useSeaweedFs } from "./support/seaweedfs";
-import { manualUpload, untilRead } from "../apps/api/test/stocked-vessel";
+import { manualUpload, stockVessel, untilRead } from "../apps/api/test/stocked-vessel";
 
 const seaweed = useSeaweedFs();
 const pump = { category: "bilge", maker: "Rule", model: "2000" };
@@ -53,6 +55,24 @@ test("a file store that goes away gives 503 for files only, and keeps nothing of
   expect((await owner.call("getDocumentFile", { id }, { range: "bytes=0-4" })).bytes.toString()).toBe("%PDF-");
   await owner.ok("deleteDocument", { id });
   await expect.poll(() => seaweed.keysIn(bucket)).toEqual([]);
+});
+
+test("a work order waits for a mail server that is away, and is not called sent meanwhile", async () => {
+  const mailbox = await startMailbox();
+  onTestFinished(mailbox.stop);
+  const relay = await relayTo(mailbox.url);
+  const { owner } = await ownerOn({ ...(await scratchStorage()), SMTP_URL: relay.url });
+  const { order, shop } = await stockVessel(owner);
+  const current = () => owner.ok("getWorkOrder", { id: order.id });
+
+  relay.cut();
+  await owner.ok("sendWorkOrder", { id: order.id, via: "email" });
+  await pause(2000);
+  expect((await current()).status).toBe("issued");
+
+  await relay.mend();
+  await expect.poll(async () => (await current()).status).toBe("sent");
+  expect(mailbox.to(shop.email)).toHaveLength(1);
 });
 
 test("a bucket that cannot be opened stops the start, and is named", async () => {

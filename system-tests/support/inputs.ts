@@ -43,11 +43,13 @@ const SHAPES = [
 ];
 const malformed = fc.oneof(...[TEXTS, TEXTS, NUMBERS, SHAPES].map((values) => fc.constantFrom(...values)));
 
+/** Optional to the schema, but not to the service. */
+const PROOFS = ["confirmName", "currentPassword"];
 const FORMATS = { date: "2025-05-17", "date-time": "2025-05-17T10:00:00Z" };
 const PLAUSIBLE = ["Impeller", "mate@example.test", "12.50", "EUR", "2025-05-17", "a long passphrase", 100];
 
 /** The JSON Schema of what a route takes. */
-export const shapeOf = (route) => z.toJSONSchema(route.input, { io: "input", unrepresentable: "any" });
+const shapeOf = (route) => z.toJSONSchema(route.input, { io: "input", unrepresentable: "any" });
 
 /** A value of the schema's type. `known` gives the stored value, if any, that a field of that name refers to. */
 function ordinary(schema, name, known) {
@@ -88,16 +90,16 @@ export function goodInput(route, known) {
     [ordinary(properties[name], name, known), ...PLAUSIBLE].find(
       (value) => route.input.shape[name].safeParse(value).success,
     );
-  const least = Object.fromEntries(required.map((name) => [name, valueOf(name)]));
+  const needed = [...required, ...PROOFS.filter((name) => name in properties)];
+  const least = Object.fromEntries(needed.map((name) => [name, valueOf(name)]));
   const withOneMore = Object.keys(properties).map((name) => ({ ...least, [name]: valueOf(name) }));
   return [least, ...withOneMore].find((input) => route.input.safeParse(input).success);
 }
 
 /** For each field of the route, `count` good inputs with that one field spoiled. */
 export function badInputs(route, known, count, seed) {
-  const good = goodInput(route, known);
   return Object.entries(shapeOf(route).properties ?? {}).flatMap(([name, field], index) => {
     const values = fc.sample(fc.noBias(awkward(field, name, known)), { numRuns: count, seed: seed + index });
-    return ["a\0b", ...values].map((value) => ({ ...good, [name]: value }));
+    return ["a\0b", ...values].map((value) => ({ ...goodInput(route, known), [name]: value }));
   });
 }

@@ -1,17 +1,22 @@
 import { execFileSync } from "node:child_process";
 import { once } from "node:events";
-import { readFileSync } from "node:fs";
+import { readFileSync, statfsSync } from "node:fs";
 import { createServer, request } from "node:http";
 import { get as getOverTls } from "node:https";
 import { hostname } from "node:os";
 import { join } from "node:path";
 import { json, text } from "node:stream/consumers";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { TestClient } from "../test/client";
 import { scratchFolder, scratchServer, scratchStorage } from "../test/scratch";
 import { useServer } from "../test/server";
 import { flushCrashReports } from "./lib/crash-reports";
 import { db } from "./lib/database";
+
+vi.mock("node:fs", async (original) => {
+  const fs = await original();
+  return { ...fs, statfsSync: vi.fn(fs.statfsSync) };
+});
 
 const server = useServer(() => ({ LOG_LEVEL: "silent" }));
 
@@ -21,6 +26,18 @@ test("pages may run no script but the server's own", async () => {
     expect.arrayContaining(["default-src 'self'", "script-src 'self' 'wasm-unsafe-eval'", "object-src 'none'"]),
   );
   expect(headers.get("referrer-policy")).toBe("no-referrer");
+});
+
+test("on a nearly full disk writes get 507 until there is room, while reading and deleting go on", async () => {
+  const { owner, vessel } = await server.newOwner();
+  const { id } = await owner.addEquipment(vessel);
+  vi.mocked(statfsSync).mockReturnValue({ blocks: 1e6, bavail: 100, bsize: 4096 });
+  onTestFinished(() => vi.mocked(statfsSync).mockReset());
+  await expect(owner.addEquipment(vessel)).rejects.toThrow("507 disk_full");
+  expect(await owner.ok("listEquipment", { vesselId: vessel.id })).toHaveLength(1);
+  await owner.ok("deleteEquipment", { id });
+  vi.mocked(statfsSync).mockReset();
+  expect(await owner.addEquipment(vessel)).toHaveProperty("id");
 });
 
 test("with a certificate it speaks TLS, and nothing else", async () => {
