@@ -1,4 +1,11 @@
-import { equipmentLabel, orderIsClosed, shortened, WORK_ORDER_STATUSES, type WorkOrder } from "@ledger/shared";
+import {
+  equipmentLabel,
+  foldForSearch,
+  orderIsClosed,
+  shortened,
+  WORK_ORDER_STATUSES,
+  type WorkOrder,
+} from "@ledger/shared";
 import { useMemo, useState } from "react";
 import { Blank, Button, Chips, Column, IconButton, Input, Line, ListPage, ListRow } from "@/components/ui";
 import { useWords } from "@/i18n";
@@ -10,8 +17,6 @@ import { OrderTags } from "../components/order-tags";
 import { newestFirst } from "../hooks/order-actions";
 
 type Filter = "all" | "urgent" | WorkOrder["status"];
-
-const folded = (text: string): string => text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
 
 /** What waits for the crew comes first, then the open orders by status, then the closed ones. */
 function rank({ status, recordState }: WorkOrder): number {
@@ -44,10 +49,10 @@ export function OrdersTab() {
         const parts = order.parts.flatMap(({ partNo, desc }) => [partNo, desc]);
         const codes = order.codes.map(({ code }) => code);
         const words = [order.number, item, order.shop?.name, order.faultSummary, order.rootCause, ...parts, ...codes];
-        return { ...order, item, words: folded(words.join(" ")) };
+        return { ...order, item, words: foldForSearch(words.join(" ")) };
       });
   }, [orders, equipment]);
-  const sought = folded(search).split(/\s+/);
+  const sought = search.split(/\s+/).map(foldForSearch);
   const rows = listed.filter((order) => passes(order, filter) && sought.every((word) => order.words.includes(word)));
 
   const choices = (["all", "urgent", ...WORK_ORDER_STATUSES] as const).flatMap((value) => {
