@@ -7,7 +7,7 @@ import { listTables } from "../apps/api/src/repositories/tables.repository";
 import { startMailbox } from "../apps/api/test/mailbox";
 import { useServer } from "../apps/api/test/server";
 import { photoFile, stockVessel } from "../apps/api/test/stocked-vessel";
-import { badInputs, goodInput, RawJson } from "./support/inputs";
+import { badInputs, goodInput, RAW_JSON } from "./support/inputs";
 
 const SEED = Number(process.env.BAD_INPUT_SEED ?? 9);
 const CASES_PER_FIELD = 8;
@@ -50,7 +50,7 @@ async function newWorld() {
 }
 
 function toJson(value) {
-  if (value instanceof RawJson) return value.text;
+  if (value?.[RAW_JSON]) return value[RAW_JSON];
   if (Array.isArray(value)) return `[${value.map(toJson)}]`;
   if (value?.constructor !== Object) return JSON.stringify(value ?? null);
   return `{${Object.entries(value).map(([key, field]) => `"${key}":${toJson(field)}`)}}`;

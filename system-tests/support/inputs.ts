@@ -2,11 +2,8 @@ import fc from "fast-check";
 import { z } from "zod";
 
 /** Goes into a body as it stands, for what JSON.stringify cannot write. */
-export class RawJson {
-  constructor(text) {
-    this.text = text;
-  }
-}
+export const RAW_JSON = Symbol("raw JSON");
+const raw = (text) => ({ [RAW_JSON]: text });
 
 const TEXTS = [
   ...[
@@ -35,11 +32,11 @@ const TEXTS = [
   ],
   "00000000-0000-0000-0000-000000000000",
 ];
-const NUMBERS = [0, -1, 0.5, 1e-320, 2 ** 31, 2 ** 53, 1e308, new RawJson("1e999")];
+const NUMBERS = [0, -1, 0.5, 1e-320, 2 ** 31, 2 ** 53, 1e308, raw("1e999")];
 const SHAPES = [
   ...[null, true, [], {}, [null], [[]], { set: "x" }, Array(20_000).fill("x")],
-  new RawJson("[".repeat(100_000) + "]".repeat(100_000)),
-  new RawJson(`${'{"a":'.repeat(50_000)}1${"}".repeat(50_000)}`),
+  raw("[".repeat(100_000) + "]".repeat(100_000)),
+  raw(`${'{"a":'.repeat(50_000)}1${"}".repeat(50_000)}`),
 ];
 const malformed = fc.oneof(...[TEXTS, TEXTS, NUMBERS, SHAPES].map((values) => fc.constantFrom(...values)));
 
@@ -55,13 +52,14 @@ const shapeOf = (route) => z.toJSONSchema(route.input, { io: "input", unrepresen
 function ordinary(schema, name, known) {
   if (schema.anyOf ?? schema.oneOf) return ordinary((schema.anyOf ?? schema.oneOf)[0], name, known);
   if (schema.enum ?? schema.const) return schema.enum?.[0] ?? schema.const;
-  if (schema.type === "array") return [ordinary(schema.items, name.replace(/s$/, ""), known)];
-  if (schema.type === "object") {
+  const [type] = [schema.type].flat();
+  if (type === "array") return [ordinary(schema.items, name.replace(/s$/, ""), known)];
+  if (type === "object") {
     const fields = Object.entries(schema.properties ?? {});
     return Object.fromEntries(fields.map(([key, field]) => [key, ordinary(field, key, known)]));
   }
-  if (schema.type === "boolean") return false;
-  if (schema.type !== "string") return Math.max(schema.minimum ?? 1, 1);
+  if (type === "boolean") return false;
+  if (type !== "string") return Math.max(schema.minimum ?? 1, 1);
   return known(name) ?? FORMATS[schema.format] ?? PLAUSIBLE[0];
 }
 
