@@ -1,11 +1,19 @@
 import { randomUUID } from "node:crypto";
 import { TestClient } from "../apps/api/test/client";
+import { grainyPhoto } from "../apps/api/test/orders";
 import { admin } from "../apps/api/test/server-process";
 import { expect, field, press, shown, signIn, test } from "./support/fixtures";
 
 const newAddress = () => `${randomUUID().slice(0, 8)}@example.test`;
 const header = (page, name) => page.getByRole("button", { name: `Switch vessel, now ${name}` });
 const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
+
+const downloadCount = (page) =>
+  page.evaluate(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open("downloads"));
+    return done(database.transaction("files").objectStore("files").count());
+  });
 
 async function mailedLink(server, address) {
   await expect.poll(() => server.mailbox.to(address).length).toBe(1);
@@ -122,6 +130,30 @@ test("a link waits for a magic-link sign-in, and signing out leaves nothing", as
   await expect.poll(() => stored(page)).not.toMatch(new RegExp(`Sea Fox|token\\.|${owner.email}|${owner.user.id}`));
 });
 
+test("signing out at sea warns of unsent edits, and takes downloaded files too", async ({ page, owner }) => {
+  const file = new File([await grainyPhoto(64, 48)], "panel.jpg");
+  await owner.ok("createDocument", { vesselId: owner.vessel.id, kind: "schematic", title: "Breaker panel", file });
+  await signIn(page, owner, "documents");
+  await shown(page, "Breaker panel").click();
+  await expect.poll(() => downloadCount(page)).toBeGreaterThan(0);
+  await page.goto("/app/equipment");
+  await press(page, "Add equipment");
+  await page.context().setOffline(true);
+  await press(page, "Generator", "radio");
+  await field(page, "Maker").fill("Kohler");
+  await field(page, "Model").fill("20EFOZD");
+  await press(page, "Save");
+  await expect(field(page, "Maker")).toHaveCount(0);
+  await press(page, "Back");
+  await press(page, "Settings");
+  await press(page, "Sign out");
+  await expect(shown(page, /1 edit has not reached the server/)).toBeVisible();
+  await press(page, "Sign out anyway");
+  await expect(page).toHaveURL(/sign-in$/);
+  await expect.poll(() => stored(page)).not.toMatch(/Kohler|Breaker panel/);
+  expect(await downloadCount(page)).toBe(0);
+});
+
 test("language and helm mode work offline, and then follow the user", async ({ page, owner }) => {
   await signIn(page, owner, "settings");
   await page.context().setOffline(true);
@@ -149,7 +181,9 @@ test("a vessel is added, deleted and restored, and a workspace's deletion is sho
   await press(page, "Save");
   await expect(header(page, "Tern")).toBeVisible();
   await page.reload();
-  await expect(header(page, "Tern")).toBeVisible();
+  await header(page, "Tern").click();
+  await press(page, "Fleet overview");
+  await expect(shown(page, "No hours logged")).toHaveCount(2);
 
   await page.goto(`/app/vessels/${owner.vessel.id}/edit`);
   await press(page, "Delete vessel");
