@@ -80,8 +80,6 @@ export async function loadContext(session: Rows.DiagnosticSession, language: Lan
     services,
     earlier,
     manuals: documents.filter(({ equipmentIds }) => !equipmentId || equipmentIds.includes(equipmentId)),
-    unlinked: equipmentId
-      ? documents.filter(({ equipmentIds, kind }) => !equipmentIds.length && kind === "manual")
-      : [],
+    unlinked: documents.filter(({ equipmentIds, kind }) => !equipmentIds.length && kind === "manual"),
   };
 }

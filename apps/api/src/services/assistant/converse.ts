@@ -1,5 +1,6 @@
 import {
   detectEmergencies,
+  equipmentLabel,
   sayEmergency,
   saySafety,
   type AnsweredStep,
@@ -13,6 +14,7 @@ import { hasModel } from "../../lib/model-client";
 import { propose, understand } from "./built-in";
 import { playbookFor } from "./built-in/examine";
 import { groundingOf } from "./built-in/grounding";
+import { focusedOn } from "./built-in/items";
 import { playbookOf } from "./built-in/walk";
 import { loadContext, type Context } from "./context";
 import { modelReply } from "./model";
@@ -47,12 +49,18 @@ function safetyBlock(context: Context, progress: Progress, text: string): ReplyB
 
 /** An emergency stops the diagnosis. Only what the manual itself says of these signs follows it. */
 async function* interrupt(context: Context, progress: Progress, turn: Turn): AsyncGenerator<ReplyBlock, Ending> {
-  const { blocks } = await understand(context, noProgress(), turn);
-  const quoted = blocks.filter(
-    (block) =>
-      block.kind === "quote" && block.source.kind === "manual" && block.label === context.t("assistant.label.symptom"),
-  );
-  yield* quoted.slice(0, 1);
+  const aside = noProgress();
+  await understand(context, aside, turn);
+  const quoted = aside.leads
+    .filter(({ kind }) => kind === "cause")
+    .slice(0, 1)
+    .map(({ text, source }): ReplyBlock => ({
+      kind: "quote",
+      label: context.t("assistant.label.related"),
+      text: text.text,
+      source,
+    }));
+  yield* quoted;
   progress.interrupted = turn.text;
   return { grounding: groundingOf(context, quoted.length > 0), engine: "built_in", answers: [] };
 }
@@ -69,7 +77,9 @@ async function* respond(
   yield* understanding.blocks;
   if (goesOn) progress.shown = [];
   const isByModel = hasModel() && (yield* modelReply(context, progress, understanding, message, signal));
-  if (!isByModel && goesOn) yield* await propose(context, progress, understanding);
+  // A model that only talks leaves the crew with nothing to check.
+  const leadsNowhere = !progress.shown.length && !progress.conclusion;
+  if (goesOn && (!isByModel || leadsNowhere)) yield* await propose(context, progress, understanding);
   return { grounding, engine: isByModel ? "model" : "built_in", answers };
 }
 
@@ -80,7 +90,7 @@ export async function* converse(
   language: Language,
   signal: AbortSignal,
 ): AsyncGenerator<ReplyBlock, FinishedReply> {
-  const [context, before] = await Promise.all([loadContext(session, language), loadProgress(session.id)]);
+  const [whole, before] = await Promise.all([loadContext(session, language), loadProgress(session.id)]);
   const progress = before ?? noProgress();
   const { choice, notEmergency } = message;
   const said = [...new Set([before ? progress.interrupted : session.symptom, notEmergency ? "" : message.text])]
@@ -89,12 +99,19 @@ export async function* converse(
   const turn: Turn = { text: said || message.text, answers: message.answers as AnsweredStep[], choice };
   const emergencies = notEmergency ? [] : detectEmergencies(before ? message.text : said);
   progress.interrupted = "";
+  const context = focusedOn(whole, progress.symptom, turn.text);
 
   const blocks: ReplyBlock[] = emergencies.map((emergency) => {
     const { title, action, call } = sayEmergency(emergency, context.t);
     return { kind: "emergency", emergency, text: `${title}. ${action} ${call}` };
   });
   blocks.push(safetyBlock(context, progress, turn.text));
+  if (context !== whole && context.item && !before && !emergencies.length) {
+    blocks.push({
+      kind: "notice",
+      text: context.t("assistant.notice.aboutItem", { item: equipmentLabel(context.item) }),
+    });
+  }
   yield* blocks;
 
   const rest = emergencies.length

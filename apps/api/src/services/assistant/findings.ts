@@ -2,6 +2,7 @@ import type { Findings, Language, Part } from "@ledger/shared";
 import { db } from "../../lib/database";
 import { propose, understand } from "./built-in";
 import { basicTools, distinctParts, fromLead, fromPlaybook } from "./built-in/conclusions";
+import { focusedOn } from "./built-in/items";
 import { openLeads, playbookOf, playbookProgress } from "./built-in/walk";
 import { loadContext, type Context } from "./context";
 import { loadProgress } from "./converse";
@@ -37,12 +38,13 @@ async function suspects(context: Context, progress: Progress): Promise<Conclusio
 /** What a chat has established so far. The caller has checked access to the session. */
 export async function readFindings(sessionId: string, language: Language): Promise<Findings> {
   const session = await db().diagnosticSession.findUniqueOrThrow({ where: { id: sessionId } });
-  const [context, stored] = await Promise.all([loadContext(session, language), loadProgress(sessionId)]);
+  const [whole, stored] = await Promise.all([loadContext(session, language), loadProgress(sessionId)]);
   const progress = stored ?? noProgress();
-  const { interrupted, conclusion: concludedBefore } = progress;
+  const context = focusedOn(whole, progress.symptom, session.symptom);
+  const { interrupted } = progress;
   if (!stored || interrupted) await catchUp(context, progress, interrupted || session.symptom);
 
-  const conclusion = progress.conclusion ?? concludedBefore;
+  const { conclusion } = progress;
   const likely = conclusion ? [conclusion] : await suspects(context, progress);
   const likelyParts = distinctParts(likely.flatMap(({ parts }) => parts));
   const playbook = playbookOf(progress);

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { beforeAll, describe, expect, it } from "vitest";
+import { beforeAll, describe, expect, it, vi } from "vitest";
 import { readFindings } from ".";
 import { eventsIn, openChat } from "../../../test/chat";
 import { asFile, MANUAL_PAGES, manualPdf, pictureOf } from "../../../test/manual-fixture";
@@ -24,7 +24,7 @@ async function upload({ owner, vesselId }, equipmentIds) {
     equipmentIds,
     file: asFile(await manualPdf()),
   });
-  await expect.poll(async () => (await owner.ok("getDocument", { id })).indexStatus).toBe("ready");
+  await vi.waitUntil(async () => (await owner.ok("getDocument", { id })).indexStatus === "ready", 30_000);
   return id;
 }
 

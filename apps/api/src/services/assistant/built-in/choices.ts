@@ -7,6 +7,8 @@ export const CHOICE = {
   item: "item:",
   playbook: "playbook:",
   variant: "variant:",
+  /** The option's label is the manual's name for the fault. */
+  topic: "topic:",
 } as const;
 
 export const chosen = (choice: string | null | undefined, prefix: string): string | null =>

@@ -3,17 +3,24 @@ import type { Context } from "../context";
 import { firstOfEach } from "../manual/lines";
 import { clip } from "../manual/pages";
 import { phraseOf } from "../phrases";
-import { partsNamedIn } from "../playbook-facts";
+import { partNamedIn, shortNameOf, toolsForPart } from "../playbook-facts";
 import type { PlaybookOutcome } from "../playbooks";
 import type { Conclusion, Lead, Progress } from "../progress";
 import { pagesFor } from "./consult";
 import { itemsNamedIn } from "./items";
 import { lookUpPart } from "./questions";
+import { readMessage } from "./read-message";
 
 const MAX_PARTS = 4;
+const RENEWAL = /inspect|damag|replac|renew|chang|cambi|sustitu|sostitu|substitu|remplac|ersetz|wechsel|tausch|troc/i;
 const BASIC_TOOLS = ["tool.torch", "tool.multimeter", "tool.screwdrivers", "tool.spanners"];
 
 export const basicTools = ({ language }: Context): Phrase[] => BASIC_TOOLS.map((key) => phraseOf(key, language));
+
+function toolsFor(context: Context, partKey: string | null): Phrase[] {
+  const keys = toolsForPart(partKey);
+  return keys.length ? keys.map((key) => phraseOf(key, context.language)) : basicTools(context);
+}
 
 /** A part by name, with its number if this item's tasks or manuals give one beyond doubt. */
 async function numbered(context: Context, { symptom }: Progress, key: string): Promise<Part[]> {
@@ -21,15 +28,14 @@ async function numbered(context: Context, { symptom }: Progress, key: string): P
   const [item, ...others] = itemsNamedIn(context, symptom);
   if (!item || others.length) return [byName];
   const narrowed = { ...context, item };
-  const { parts } = lookUpPart(
-    narrowed,
-    byName.desc,
-    await pagesFor(narrowed, `${byName.desc} ${context.t("assistant.partNumber")}`),
-    "exactly",
-  );
+  const shortName = shortNameOf(key);
+  const pages = await pagesFor(narrowed, `${byName.desc} ${shortName} ${context.t("assistant.partNumber")}`);
+  const { parts } = lookUpPart(narrowed, byName.desc, pages, "exactly");
   const [only] = parts;
   if (only && parts.length === 1) return [{ ...byName, partNo: only.partNo, source: only.source }];
-  return only?.source?.kind === "task" ? parts : [byName];
+  // A shorter name is less sure, so what it finds keeps the name that it is listed under.
+  const listed = only ? parts : lookUpPart({ ...narrowed, language: "en" }, shortName, pages, "exactly").parts;
+  return listed.length === 1 || listed[0]?.source?.kind === "task" ? listed : [byName];
 }
 
 async function partsFor(context: Context, progress: Progress, keys: string[]): Promise<Part[]> {
@@ -68,14 +74,19 @@ export async function fromPlaybook(
 export async function fromLead(context: Context, progress: Progress, lead: Lead): Promise<Conclusion> {
   const { id: stepId, cause, remedy, forSpecialist, source, kind } = lead;
   const task = context.tasks.find(({ id }) => source.kind === "task" && id === source.taskId);
-  const kept = (task?.partNumbers ?? []).map((partNo): Part => ({ partNo, desc: task?.title ?? "", qty: 1, source }));
-  const named = kind === "general" ? [] : partsNamedIn(kind === "action" ? lead.text.text : `${cause.text}. ${remedy}`);
+  const words = task?.title ?? (kind === "action" ? `${lead.text.text} ${remedy}` : `${cause.text} ${remedy}`);
+  const needsPart =
+    kind !== "general" && (kind === "model" || task || RENEWAL.test(words) || readMessage(words).finding);
+  const partKey = needsPart ? partNamedIn(words, context.language) : null;
+  const numbers = task?.partNumbers ?? [];
+  const name = partKey && numbers.length === 1 ? phraseOf(partKey, context.language) : { text: words, key: null };
+  const kept = numbers.map((partNo): Part => ({ partNo, desc: name.text, descKey: name.key, qty: 1, source }));
   return {
     stepId,
     cause,
     certainty: "suspected",
-    parts: kept.length ? kept : await partsFor(context, progress, named),
-    tools: basicTools(context),
+    parts: kept.length ? kept : await partsFor(context, progress, partKey ? [partKey] : []),
+    tools: toolsFor(context, partKey),
     urgency: "normal",
     remedy,
     needsSpecialist: forSpecialist,
@@ -85,12 +96,13 @@ export async function fromLead(context: Context, progress: Progress, lead: Lead)
 
 /** What the crew saw with their own eyes. */
 export async function fromFinding(context: Context, progress: Progress, finding: string): Promise<Conclusion> {
+  const partKey = partNamedIn(finding, context.language);
   return {
     stepId: null,
     cause: { text: clip(finding) },
     certainty: "confirmed",
-    parts: progress.parts.length ? [] : await partsFor(context, progress, partsNamedIn(finding)),
-    tools: basicTools(context),
+    parts: progress.parts.length || !partKey ? [] : await partsFor(context, progress, [partKey]),
+    tools: toolsFor(context, partKey),
     urgency: "normal",
     remedy: "",
     needsSpecialist: false,

@@ -6,7 +6,7 @@ import { clip, type ManualPage } from "../manual/pages";
 import { topicFit, topicsOf, type Topic } from "../manual/topics";
 import { phraseOf } from "../phrases";
 import { checkIdsOf } from "../playbook-facts";
-import { matchPlaybook, narrowingOptions, type Playbook, type Situation } from "../playbooks";
+import { matchPlaybook, narrowingOptions, walkPlaybook, type Playbook, type Situation } from "../playbooks";
 import type { Lead, Progress } from "../progress";
 import { CHOICE } from "./choices";
 import { explainCode, type Code, type ExplainedCode } from "./codes";
@@ -20,6 +20,9 @@ const LEAST_TOPIC_FIT = 0.2;
 const LEAST_PASSAGE_COVERAGE = 0.33;
 /** A playbook's title restates a symptom in the words that manuals use, but says less than the crew did. */
 const RESTATED = 0.55;
+const LEAST_PASSAGE_LENGTH = 45;
+const SURE_TOPIC_FIT = 0.75;
+const MAX_FAULT_OPTIONS = 4;
 const SEARCH_SAY = 0.25;
 const MAX_SYMPTOM_LENGTH = 200;
 const MAX_ITEM_OPTIONS = 12;
@@ -33,18 +36,28 @@ export const situationOf = ({ item }: Context, symptom: string): Situation => ({
 export const playbookFor = (context: Context, symptom: string): Playbook | null =>
   matchPlaybook(situationOf(context, symptom));
 
+const isFault = ({ isFaultFinding, items, title }: Topic): boolean =>
+  isFaultFinding && title !== "" && title.length < MAX_SYMPTOM_LENGTH && items.length > 0;
+
 /** The manual's own treatment of a symptom, best first. */
-export function faultTopics(context: Context, text: string, pages: ManualPage[], playbook: Playbook | null): Topic[] {
+export function faultTopics(
+  context: Context,
+  text: string,
+  pages: ManualPage[],
+  playbook: Playbook | null,
+): { topic: Topic; score: number }[] {
   const subject = subjectFor(context, text, pages);
   const restated = playbook && subjectFor(context, playbook.title[context.language], pages);
   const scored = pages
     .flatMap(topicsOf)
-    .filter(
-      ({ isFaultFinding, items, title }) =>
-        isFaultFinding && title && title.length < MAX_SYMPTOM_LENGTH && items.length,
-    )
+    .filter(isFault)
     .map((topic) => {
-      const [said, meant] = [topicFit(topic, subject), restated ? topicFit(topic, restated) * RESTATED : 0];
+      // A message on a display is typed as the manual prints it.
+      const isQuoted = topic.title.includes(" ") && text.toLowerCase().includes(topic.title.toLowerCase());
+      const [said, meant] = [
+        isQuoted ? 1 : topicFit(topic, subject),
+        restated ? topicFit(topic, restated) * RESTATED : 0,
+      ];
       const { hit } = topic.page;
       const searchAgrees = topic.blocks.includes(hit.blocks[0] ?? -1) ? hit.coverage * SEARCH_SAY : 0;
       // A code's row is for those who see that code.
@@ -55,21 +68,50 @@ export function faultTopics(context: Context, text: string, pages: ManualPage[],
       };
     })
     .filter(({ score }) => score >= LEAST_TOPIC_FIT);
-  return leaders(scored, 0.85).map(({ topic }) => topic);
+  return leaders(scored, 0);
+}
+
+/** The match of a symptom can be wrong, so an uncertain one comes with the manual's next closest faults to pick from. */
+function otherFaults(
+  { t }: Context,
+  ranked: ReturnType<typeof faultTopics>,
+  followed: Topic[],
+): ReplyBlock | undefined {
+  const [best] = ranked;
+  if (!best || best.score >= SURE_TOPIC_FIT) return undefined;
+  const { page } = best.topic;
+  const others = [...ranked.map(({ topic }) => topic), ...topicsOf(page).filter(isFault)].filter(
+    (topic) =>
+      topic.page.language === page.language &&
+      !topic.codes.length &&
+      !followed.some(({ title }) => title === topic.title),
+  );
+  const options = firstOfEach(others, ({ title }) => title)
+    .slice(0, MAX_FAULT_OPTIONS)
+    .map(({ title }, index) => ({ id: `${CHOICE.topic}${index}`, label: title }));
+  return options.length ? { kind: "question", text: t("assistant.ask.otherFault"), options } : undefined;
 }
 
 /** Where running text speaks of the symptom. */
-function passages({ t }: Context, pages: ManualPage[], quoted: ManualPage[]): ReplyBlock[] {
+function passages({ t }: Context, pages: ManualPage[], quoted: ManualPage[], hasOtherHelp: boolean): ReplyBlock[] {
   return pages
     .slice(0, quoted.length ? 1 : 2)
-    .filter((page) => !quoted.includes(page) && page.hit.coverage >= LEAST_PASSAGE_COVERAGE && page.standing > 0.8)
+    .filter(
+      (page) =>
+        !quoted.includes(page) &&
+        page.hit.coverage >= LEAST_PASSAGE_COVERAGE * (hasOtherHelp ? 1.5 : 1) &&
+        page.standing > 0.8,
+    )
     .flatMap(({ hit, blocks, source }): ReplyBlock[] => {
       const at = hit.blocks[0] ?? 0;
       const text = blocks
         .slice(at, at + (blocks[at]?.kind === "heading" ? 2 : 1))
         .map(blockText)
         .join(": ");
-      return text
+      // A row of specifications, or a bare label, says nothing about a fault.
+      const saysSomething =
+        text.length >= LEAST_PASSAGE_LENGTH && !(blocks[at]?.kind === "row" && hit.traits.includes("specifications"));
+      return saysSomething
         ? [{ kind: "quote", label: t("assistant.label.related"), text: clip(text.replaceAll(" | ", " · ")), source }]
         : [];
     });
@@ -92,7 +134,9 @@ export function whichItem({ t, items }: Context, candidates: Equipment[], codes:
     .map((item) => ({ id: `${CHOICE.item}${item.id}`, label: equipmentLabel(item) }));
   return {
     kind: "question",
-    text: t("assistant.ask.item", { code: codes.map(({ typed }) => typed).join(", ") }),
+    text: codes.length
+      ? t("assistant.ask.itemOfCode", { code: codes.map(({ typed }) => typed).join(", ") })
+      : t("assistant.ask.item"),
     options,
   };
 }
@@ -116,6 +160,7 @@ export interface Fault {
 export interface Examination {
   blocks: ReplyBlock[];
   hasUnknownCode: boolean;
+  question: ReplyBlock | undefined;
 }
 
 /** Takes in what the crew says of the fault: explains its codes, and lines up what to check, likeliest first. */
@@ -133,11 +178,12 @@ export function examine(context: Context, progress: Progress, { text, codes, ite
   progress.playbookId ??= (playbook ?? playbookFor(context, progress.symptom))?.id ?? null;
 
   const ofCodes = explained.flatMap(({ topics, meaning }) =>
-    topics.flatMap((topic) => manualLeads(topic, meaning ?? "")),
+    topics.flatMap((topic) => manualLeads(context, topic, meaning ?? "")),
   );
   // With a code that nothing explains, the words around it ("error", "flashing") would match other codes' rows.
   const describesSymptom = !codes.length || (playbook !== null && !ofCodes.length);
-  const [topic, ...alike] = describesSymptom ? faultTopics(context, `${text} ${meanings}`, pages, playbook) : [];
+  const ranked = describesSymptom ? faultTopics(context, `${text} ${meanings}`, pages, playbook) : [];
+  const [topic, ...alike] = leaders(ranked, 0.9).map((scored) => scored.topic);
   const followed = topic
     ? [
         topic,
@@ -146,7 +192,7 @@ export function examine(context: Context, progress: Progress, { text, codes, ite
           .slice(0, 1),
       ]
     : [];
-  const fromManual = [...ofCodes, ...followed.flatMap((one) => manualLeads(one))];
+  const fromManual = [...ofCodes, ...followed.flatMap((one) => manualLeads(context, one))];
 
   const followedPlaybook = playbookOf(progress);
   const checkKeys = followedPlaybook ? checkIdsOf(followedPlaybook).map((id) => `check.${id}`) : [];
@@ -157,7 +203,10 @@ export function examine(context: Context, progress: Progress, { text, codes, ite
   const suspects = [...earlierLeads(context, progress), ...overdueLeads(context, about)];
   const specific = [...suspects, ...fromManual, ...progress.leads.filter(({ kind }) => kind !== "general")];
   const isAtALoss = !progress.playbookId && !specific.some(({ source }) => source.kind === "manual");
-  progress.leads = firstOfEach<Lead>([...specific, ...(isAtALoss ? generalLeads(context) : [])], ({ id }) => id);
+  // A playbook may open with a single question; a look over the machine is worth making meanwhile.
+  const opensThinly = !specific.length && followedPlaybook && walkPlaybook(followedPlaybook, {}).steps.length === 1;
+  const general = generalLeads(context).filter(({ id }) => isAtALoss || (opensThinly && id === "general.damage"));
+  progress.leads = firstOfEach<Lead>([...specific, ...general], ({ id }) => id);
 
   const blocks: ReplyBlock[] = [
     ...(item ? explained.flatMap((code) => sayCode(context, code)) : []),
@@ -173,7 +222,12 @@ export function examine(context: Context, progress: Progress, { text, codes, ite
           context,
           pages,
           followed.map(({ page }) => page),
+          followed.length > 0 || !!playbook,
         )),
   ];
-  return { blocks, hasUnknownCode: codes.some(({ normal }) => normal) && !meanings };
+  return {
+    blocks,
+    hasUnknownCode: codes.some(({ normal }) => normal) && !meanings,
+    question: otherFaults(context, ranked, followed),
+  };
 }

@@ -51,3 +51,17 @@ export function ownWordsOf(context: Context, text: string): (word: string, wordT
     );
   };
 }
+
+/** A chat about the whole vessel is about one item for as long as its words name just one. */
+export function focusedOn(context: Context, ...texts: string[]): Context {
+  const [item] = context.item
+    ? []
+    : (texts.map((text) => itemsNamedIn(context, text)).find(({ length }) => length === 1) ?? []);
+  if (!item) return context;
+  return {
+    ...context,
+    item,
+    tasks: context.tasks.filter(({ equipmentId }) => equipmentId === item.id),
+    manuals: context.manuals.filter(({ equipmentIds }) => equipmentIds.includes(item.id)),
+  };
+}

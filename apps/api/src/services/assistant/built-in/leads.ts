@@ -17,13 +17,15 @@ const FOR_SPECIALIST =
 const WARNING =
   /^(?:do not|don't|never|note|nb|caution|warning|should not|n[e'’] ?\w+ (?:pas|jamais)|non |no |nie(?:mals)? |não |\(?\*)/i;
 
+const DESCRIPTION =
+  /^(?:the|it|this|these|there|indicates|happens|occurs|generally|usually|der|das|dies\w*|el|la|le|les|il|est[ea]|quest[oa]|ce\w*|o|a)\s/i;
 const INSTRUCTION =
   /^\W*(?:check|inspect|verify|make sure|ensure|comprueb|compruebe|controlla|verifi|v[ée]rifie|prüfen)/i;
 
 export const leadId = (kind: string, words: string): string => `${kind}.${sha256(words.toLowerCase()).slice(0, 12)}`;
 
 /** A topic's rows as checks. A row with a cause is one check; a remedy alone is one check a sentence. */
-export function manualLeads({ title, items, page: { source } }: Topic, meaning = title): Lead[] {
+export function manualLeads({ t }: Context, { title, items, page: { source } }: Topic, meaning = title): Lead[] {
   const leads = items.flatMap(({ cause, remedy }): Lead[] => {
     if (cause && !INSTRUCTION.test(cause)) {
       const forSpecialist = FOR_SPECIALIST.test(remedy);
@@ -40,17 +42,19 @@ export function manualLeads({ title, items, page: { source } }: Topic, meaning =
         },
       ];
     }
-    return (cause ? [`${cause.replace(/^\W+/, "")} → ${remedy}`] : sentencesOf(remedy))
-      .filter((action) => !WARNING.test(action) && !meaning.includes(action))
+    return (cause ? [cause.replace(/^\W+/, "")] : sentencesOf(remedy))
+      .filter((action) => !WARNING.test(action) && !DESCRIPTION.test(action) && !meaning.includes(action))
       .map((action) => {
         const forSpecialist = FOR_SPECIALIST.test(action);
-        const cause = { text: clip(forSpecialist ? meaning : `${meaning} → ${action}`) };
+        const fault = forSpecialist
+          ? clip(meaning)
+          : t("assistant.lead.foundBy", { fault: clip(meaning), check: clip(action) });
         return {
           id: leadId("manual", action),
           kind: "action",
           text: { text: clip(action) },
-          cause,
-          remedy: forSpecialist ? clip(action) : "",
+          cause: { text: fault },
+          remedy: clip(forSpecialist ? action : cause && remedy),
           forSpecialist,
           source,
         };

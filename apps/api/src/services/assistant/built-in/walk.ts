@@ -14,7 +14,7 @@ const SAME_CHECK = 0.66;
 /** What can only be seen, heard or measured with the unit on. Anything else is done isolated. */
 const WHILE_RUNNING =
   /volt|spannung|tensi[oó]n|tensão|\bled\b|light|display|menu|setting|software|firmware|restart|power cycle|reset|switch|turn (?:on|off)|\bload|press|select|listen|rpm|frequen|thermostat|range|stby|standby/i;
-const HANDS_ON = /replac|remov|clean|tighten|fuse|wiring|cable|connect|terminal|dismantl|disassembl/i;
+const HANDS_ON = /replac|remov|clean|tighten|fuse|wiring|\bcable|connect|terminal|dismantl|disassembl/i;
 
 export interface Step {
   id: string;
@@ -93,7 +93,9 @@ export async function nextMove(context: Context, progress: Progress): Promise<St
         ({ source }) => source.kind === "task" && likeness(source.title, text.text, context.language) >= SAME_CHECK,
       ),
   );
-  const steps = open.some(({ source }) => source.kind === "manual") ? open : [...open, ...fresh];
+  const steps = open.some(({ source }) => source.kind === "manual")
+    ? open
+    : [...open, ...fresh].sort((a, b) => Number(a.id.startsWith("general.")) - Number(b.id.startsWith("general.")));
   if (steps.length) return steps.slice(0, STEPS_AT_A_TIME);
   const manualHasMore = leads.some(({ forSpecialist, kind }) => forSpecialist && kind === "cause");
   if (!walk?.outcome) return nothingFound(context, progress);

@@ -9,7 +9,9 @@ export interface Line {
   /** The block's place on its page. */
   index: number;
   text: string;
-  /** The names of a row's columns. */
+  /** The names of a row's columns, if known. */
+  names: string[];
+  /** Those, and what the rows around it stand under. */
   header: string;
   /** The rest of its paragraph, and the block before. */
   near: string;
@@ -19,7 +21,8 @@ export interface Line {
 const SHORT_BLOCK = 120;
 
 export function linesOf(page: ManualPage): Line[] {
-  let [heading, tableTop, aboveTable] = ["", "", ""];
+  let [heading, aboveTable] = ["", ""];
+  let [columns, subheading]: [string[], string] = [[], ""];
   return page.blocks.flatMap((block, index) => {
     const whole = blockText(block);
     const before = page.blocks[index - 1];
@@ -27,14 +30,24 @@ export function linesOf(page: ManualPage): Line[] {
     const common = { page, block, index, heading };
     if (block.kind === "heading") heading = whole;
     if (block.kind === "row") {
-      if (before?.kind !== "row") [tableTop, aboveTable] = ["", lead];
-      const header = block.header.join(" | ") || tableTop;
-      // A row with no figure in it names the columns or the rows that follow.
-      if (!/(?<![\p{L}(])\d/u.test(whole)) tableTop = whole;
-      return { ...common, text: whole, header, near: aboveTable };
+      if (before?.kind !== "row") [columns, subheading, aboveTable] = [[], "", lead];
+      const names = block.header.length ? block.header : columns.length === block.cells.length ? columns : [];
+      const line = {
+        ...common,
+        text: whole,
+        names,
+        header: [...names, subheading].filter(Boolean).join(" | "),
+        near: aboveTable,
+      };
+      // A row with no figure in it names the columns, or the rows that follow.
+      if (!/(?<![\p{L}\d(])\d/u.test(whole)) {
+        if (block.cells.filter(Boolean).length === 1) subheading = whole;
+        else if (before?.kind !== "row") columns = block.cells;
+      }
+      return line;
     }
     const sentences = whole.length < SHORT_BLOCK ? [whole] : sentencesOf(whole);
-    return sentences.map((text) => ({ ...common, text, header: "", near: `${lead}\n${whole}` }));
+    return sentences.map((text) => ({ ...common, text, names: [], header: "", near: `${lead}\n${whole}` }));
   });
 }
 

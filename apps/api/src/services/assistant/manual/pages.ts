@@ -67,7 +67,7 @@ export async function findPages(shelf: Shelf, q: string, faultCode?: string): Pr
   return pages.filter(({ hit }) => !hit.traits.includes("contents")).sort((a, b) => b.standing - a.standing);
 }
 
-const MAX_QUOTE_LENGTH = 320;
+export const MAX_QUOTE_LENGTH = 320;
 
 /** Short enough for a phone, cut at a sentence or a word. */
 export function clip(text: string, length = MAX_QUOTE_LENGTH): string {
@@ -79,7 +79,7 @@ export function clip(text: string, length = MAX_QUOTE_LENGTH): string {
     : `${start.replace(/\s\S*$/, "").replace(/\p{Cs}/gu, "")} …`;
 }
 
-export const unbulleted = (text: string): string => text.replace(/^(?:[•▪■●◦*»>-]\s*|\d{1,2}[.)]\s+)+/, "").trim();
+export const unbulleted = (text: string): string => text.replace(/^(?:[•▪■●◦*»>-]\s*|\d{1,2}[.)°]\s+)+/, "").trim();
 
 /** The sentences and list items of a text. */
 export const sentencesOf = (text: string): string[] =>

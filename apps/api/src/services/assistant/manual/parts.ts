@@ -1,5 +1,5 @@
 import { blockText } from "../../search";
-import { firstOfEach, leaders, lineFit, linesOf, withStanding, type Line } from "./lines";
+import { firstOfEach, leaders, lineFit, linesOf, type Line } from "./lines";
 import { clip, type ManualPage } from "./pages";
 import { partNumbersIn } from "./quantities";
 import { coverage, focus } from "./subject";
@@ -17,14 +17,15 @@ const LEAST_FIT = { loosely: 0.55, exactly: 0.7 };
 export type Match = keyof typeof LEAST_FIT;
 
 const LEAST_FIT_OF_A_WHOLE_NAME = 0.4;
-const LEAST_NAMED = 0.25;
+const LEAST_NAMED = 0.3;
+const LEAST_FOCUS_IN_PROSE = 0.2;
 const AS_GOOD = 0.95;
 const MAX_ALTERNATIVES = 3;
 const SAYS_PART_NUMBER = /#part-number|#spare/;
 
 const wordsIn = (text: string): string =>
   text
-    .replace(/[*†‡]/g, "")
+    .replace(/[*†‡…]|\bpart (?:no\.?|number)/gi, "")
     .split("|")
     .map((cell) => cell.replace(/^[\s:;,)•-]+|[\s:;,(#•-]+$/g, ""))
     .filter((cell) => /\p{L}/u.test(cell))
@@ -105,11 +106,15 @@ export function findParts(
       // A crew's description is wordier than a list's, so a name that it says in full needs less of the rest.
       const isMeant =
         named >= LEAST_NAMED &&
-        (fit >= LEAST_FIT[match] || (match === "loosely" && focused >= 0.5 && fit >= LEAST_FIT_OF_A_WHOLE_NAME));
-      if (!isMeant) return [];
+        (match === "exactly"
+          ? fit >= LEAST_FIT.exactly && focused >= 0.5
+          : fit >= (focused >= 0.5 ? LEAST_FIT_OF_A_WHOLE_NAME : LEAST_FIT.loosely));
+
       const listed =
         hit.traits.includes("parts") ||
         SAYS_PART_NUMBER.test([...termsOf(`${line.header} ${label} ${line.near}`)].join());
+      // A number in a long sentence is seldom that of the thing which the sentence is about.
+      if (!isMeant || (!listed && focused < LEAST_FOCUS_IN_PROSE)) return [];
       return { ...listing, score: fit + named + 0.4 * line.page.standing + 0.4 * focused + (listed ? 0.2 : 0) };
     });
   const [first] = leaders(scored, 1);

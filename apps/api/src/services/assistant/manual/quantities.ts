@@ -18,7 +18,7 @@ export const QUANTITY_WORDS = {
     distancia, distanza, diametr*`,
   pressure: "pressure, presion, pressione, pression, *druck, pressao",
   temperature: "temperatur*",
-  power: "watts, wattage, horsepower, rated output, potencia, potenza, puissance, leistung",
+  power: "consum*, consommation, watts, wattage, horsepower, rated output, potencia, potenza, puissance, leistung",
   speed: "rpm, idle speed, ralenti, drehzahl, giri",
 };
 export type Quantity = keyof typeof QUANTITY_WORDS;
@@ -59,7 +59,9 @@ const NOT_A_PART = [
   /^(?:ISO|EN|IEC|DIN|SAE|NMEA|UL|RS|ASTM|JIS|IP)-?\d/,
 ];
 
-/** Whatever in a text has the shape of a part number: not a measure, a range, a date or a standard. */
+const TELEPHONE = /\b(?:tel|phone|fax|call|t[eé]l[eé]\p{L}+)\b[^|]{0,25}(?:\| )?\(?$/iu;
+
+/** Whatever in a text has the shape of a part number: not a measure, a range, a date, a standard or a telephone number. */
 export const partNumbersIn = (text: string): { partNo: string; start: number; end: number }[] =>
   [...text.matchAll(CANDIDATE)]
     .filter(
@@ -69,4 +71,5 @@ export const partNumbersIn = (text: string): { partNo: string; start: number; en
         /(?:\d\D*){3}/.test(word) &&
         !NOT_A_PART.some((shape) => shape.test(word)),
     )
+    .filter(({ index }) => !TELEPHONE.test(text.slice(Math.max(0, index - 40), index)))
     .map(({ 0: partNo, index }) => ({ partNo, start: index, end: index + partNo.length }));

@@ -7,6 +7,8 @@ interface Notion {
   /** The terms that say it, each with how surely: a broad synonym counts for less than the word itself. */
   terms: Map<string, number>;
   weight: number;
+  /** It follows a "not". */
+  isDenied: boolean;
 }
 
 /** What a question is about, word by word. */
@@ -15,6 +17,7 @@ export type Subject = Notion[];
 const MAX_NOTIONS = 40;
 /** A word that the glossary does not know is more likely chatter than the subject, the more so if no page has it. */
 const WEIGHT = { marine: { present: 1, missing: 0.75 }, ordinary: { present: 0.6, missing: 0.3 } };
+const OF_ANY_FAULT = ["#not-work", "#fault", "#problem"];
 const SHARED_ROOT = 6;
 const SYNONYM = 0.9;
 
@@ -30,7 +33,8 @@ export function subjectOf(
   const vocabulary = [...new Set(blocks.flatMap((found) => [...found]))];
   const pageLanguages = [...new Set(pages.map(({ language }) => language))];
   const notions = new Map<string, Notion>();
-  for (const { word, stem, concepts } of tokensOf(text, languageOf(text, reader)).slice(0, MAX_NOTIONS)) {
+  const tokens = tokensOf(text, languageOf(text, reader)).slice(0, MAX_NOTIONS);
+  for (const [index, { word, stem, concepts }] of tokens.entries()) {
     if (ignore(word, [stem, ...concepts])) continue;
     const foreignStems = pageLanguages.flatMap((language) =>
       tokensOf(word, language)
@@ -51,12 +55,16 @@ export function subjectOf(
     }));
     const present = counts.filter(({ count }) => count);
     const rarest = rarity(present.length ? Math.min(...present.map(({ count }) => count)) : 0);
-    const weight = rarest * WEIGHT[concepts.length ? "marine" : "ordinary"][present.length ? "present" : "missing"];
+    const weight =
+      rarest *
+      WEIGHT[concepts.some((concept) => !OF_ANY_FAULT.includes(concept)) ? "marine" : "ordinary"][
+        present.length ? "present" : "missing"
+      ];
     const sureness = counts.map(({ term, count }): [string, number] => [
       term,
       term === stem ? 1 : SYNONYM * Math.min(1, rarity(count) / rarest) ** 0.5,
     ]);
-    notions.set(stem, { stem, terms: new Map(sureness), weight });
+    notions.set(stem, { stem, terms: new Map(sureness), weight, isDenied: tokens[index - 1]?.word === "not" });
   }
   return [...notions.values()];
 }
@@ -85,6 +93,17 @@ export function focus(subject: Subject, text: string, { language }: ManualPage):
   return (
     words.filter(({ stem, concepts }) => wanted.has(stem) || concepts.some((one) => wanted.has(one))).length /
     (words.length || 1)
+  );
+}
+
+/** Whether a text denies the same thing as the subject: "won't start" is not "won't stop". `null` if either denies nothing. */
+export function deniesTheSame(subject: Subject, text: string, { language }: ManualPage): boolean | null {
+  const denied = subject.filter(({ isDenied }) => isDenied);
+  const tokens = tokensOf(text, language);
+  const alsoDenied = tokens.filter((_, index) => tokens[index - 1]?.word === "not");
+  if (!denied.length || !alsoDenied.length) return null;
+  return alsoDenied.some(({ stem, concepts }) =>
+    denied.some(({ terms }) => [stem, ...concepts].some((term) => terms.has(term))),
   );
 }
 

@@ -1,7 +1,7 @@
 import { findFaultCodes } from "@ledger/shared";
 import { blockText, codesOf, rowCode, type Block } from "../../search";
 import { sentencesOf, unbulleted, type ManualPage } from "./pages";
-import { coverage, focus, type Subject } from "./subject";
+import { coverage, deniesTheSame, focus, type Subject } from "./subject";
 
 /** One fault as a manual treats it: a table's rows for one symptom or code, or a heading with what stands below it. */
 export interface Topic {
@@ -46,7 +46,11 @@ function readRow(row: Row): RowParts {
   const isCodeCell = (cell: string, index: number): boolean =>
     own ? own.columns.includes(index) : cell.length < 40 && codesIn(cell).length > 0;
   const columns = row.cells
-    .map((cell, index) => ({ cell: unbulleted(cell), name: row.header[index] ?? "", isCode: isCodeCell(cell, index) }))
+    .map((cell, index) => ({
+      cell: unbulleted(cell).replace(/(?<=\p{Ll}) • (?=\p{Ll})/gu, " "),
+      name: row.header[index] ?? "",
+      isCode: isCodeCell(cell, index),
+    }))
     .filter(({ name, isCode }) => !isCode && !REFERENCE_COLUMN.test(name) && !/\bcode\b/i.test(name));
   const take = (pattern: RegExp): string | undefined => {
     const at = columns.findIndex(({ name }) => pattern.test(name));
@@ -128,7 +132,7 @@ export function topicsOf(page: ManualPage): Topic[] {
 export const topicText = ({ items }: Topic): string =>
   items.map(({ cause, remedy }) => `${cause} ${remedy}`).join("\n");
 
-/** From 0 to 1: how well a topic's symptom is the one described. */
+/** From 0 to about 1: how well a topic's symptom is the one described. */
 export function topicFit(topic: Topic, subject: Subject): number {
   const { termsOf } = topic.page;
   const held = coverage(
@@ -137,5 +141,6 @@ export function topicFit(topic: Topic, subject: Subject): number {
     [termsOf(topic.section), 0.6],
     [termsOf(topicText(topic)), 0.6 / Math.max(1, topic.items.length / 3) ** 0.5],
   );
-  return held * (0.6 + 0.4 * focus(subject, topic.title, topic.page));
+  const agrees = deniesTheSame(subject, topic.title, topic.page);
+  return held * (agrees === null ? 1 : agrees ? 1.3 : 0.8) * (0.6 + 0.4 * focus(subject, topic.title, topic.page));
 }

@@ -69,6 +69,7 @@ async function adopt(
   line: string,
   text: string,
   source: Source,
+  shownBefore: string[],
 ): Promise<ReplyBlock[]> {
   const lead: Lead = {
     id: leadId("model", text),
@@ -85,6 +86,8 @@ async function adopt(
     return showConclusion(context, progress.conclusion).slice(0, 1);
   }
   if (!/^\d{1,2}[.)]\s/.test(line)) return [{ kind: "note", text, source }];
+  // A reply numbers its steps from 1, also when it answers a question asked between checks.
+  if (progress.shown === shownBefore) progress.shown = [];
   if (answerTo(progress, lead.id) || progress.shown.includes(lead.id)) return [];
   if (!progress.leads.some(({ id }) => id === lead.id)) progress.leads.push(lead);
   return [
@@ -113,6 +116,7 @@ export async function* modelReply(
     kind: "notice",
     text: context.t(`assistant.notice.${key}`),
   });
+  const shownBefore = progress.shown;
   let [shown, withheld] = [0, 0];
   try {
     for await (const written of modelLines(messages, REPLY_TOKENS, signal)) {
@@ -130,8 +134,8 @@ export async function* modelReply(
         continue;
       }
       const source = [...prompt.sources].find(([mark]) => line.includes(mark))?.[1] ?? { kind: "playbook" };
-      if (!shown && /^\d/.test(line)) progress.shown = [];
-      const blocks = await adopt(context, progress, line, text, source);
+
+      const blocks = await adopt(context, progress, line, text, source, shownBefore);
       shown += blocks.length;
       yield* blocks;
     }
