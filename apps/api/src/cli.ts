@@ -16,6 +16,11 @@ async function serve(): Promise<void> {
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.on(signal, () => (stopping ??= server.stop().then(() => process.exit())));
   }
+  // npm passes a signal only to the shell between it and this process, which dies without passing it on.
+  if (/^(start|npx)$/.test(process.env.npm_lifecycle_event ?? "")) {
+    const shell = process.ppid;
+    setInterval(() => process.ppid !== shell && process.emit("SIGTERM"), 250).unref();
+  }
   process.on("uncaughtException", (err) => {
     log.fatal({ err }, "the server crashed");
     void flushCrashReports().finally(() => process.exit(1));
