@@ -29,16 +29,30 @@ export function pdfOf(pages, options = {}) {
 }
 
 /** Where each subject lies in `manualPdf()`. */
-export const MANUAL_PAGES = { cover: 1, contents: 2, impeller: 3, faultCodes: 4, troubleshooting: 5, specifications: 6, parts: 7, schedule: 8 };
+export const MANUAL_PAGES = {
+  cover: 1,
+  contents: 2,
+  impeller: 3,
+  faultCodes: 4,
+  troubleshooting: 5,
+  specifications: 6,
+  parts: 7,
+  schedule: 8,
+};
 
 /** The manual of a generator that does not exist. */
 export const manualPages = () => [
   [heading("Tidewell TG-12 marine generator"), paragraph("Owner's manual. Keep this book aboard with the set.")],
   [
     heading("Contents"),
-    ...["Changing the impeller", "Fault codes", "Troubleshooting", "Specifications", "Spare parts", "Service schedule"].map(
-      (title, index) => paragraph(`${title} ${".".repeat(40)} ${index + 3}`),
-    ),
+    ...[
+      "Changing the impeller",
+      "Fault codes",
+      "Troubleshooting",
+      "Specifications",
+      "Spare parts",
+      "Service schedule",
+    ].map((title, index) => paragraph(`${title} ${".".repeat(40)} ${index + 3}`)),
   ],
   [
     heading("Changing the impeller"),

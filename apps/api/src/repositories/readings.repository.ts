@@ -19,7 +19,8 @@ export const indexedDocuments = (vesselId: string): Promise<IndexedDocument[]> =
   FROM "Document" d JOIN "DocumentIndex" i ON i."documentId" = d."id"
   WHERE d."vesselId" = ${vesselId}::uuid ORDER BY d."id"`;
 
-export const storedPages = (keys: PageKey[]): Promise<(PageKey & { language: string; blocks: string })[]> => db().$queryRaw`
+export const storedPages = (keys: PageKey[]): Promise<(PageKey & { language: string; blocks: string })[]> => db()
+  .$queryRaw`
   SELECT "documentId", "page", "language", "blocks" FROM "DocumentPage"
   JOIN unnest(${keys.map((key) => key.documentId)}::uuid[], ${keys.map((key) => key.page)}::int[])
     AS wanted ("documentId", "page") USING ("documentId", "page")
@@ -27,7 +28,12 @@ export const storedPages = (keys: PageKey[]): Promise<(PageKey & { language: str
 
 export async function replaceIndex(documentId: string, index: PackedIndex): Promise<void> {
   const data = { id: randomUUID(), ...index };
-  await db().documentIndex.upsert({ where: { documentId }, create: { documentId, ...data }, update: data, select: { id: true } });
+  await db().documentIndex.upsert({
+    where: { documentId },
+    create: { documentId, ...data },
+    update: data,
+    select: { id: true },
+  });
 }
 
 export async function removeReading(documentId: string): Promise<void> {

@@ -23,7 +23,12 @@ const Stack = createNativeStackNavigator<StackParams>();
 function WhileSignedIn() {
   useBackgroundSync();
   useProfileSync();
-  return (<><PasswordOffer /><LostVessels /></>);
+  return (
+    <>
+      <PasswordOffer />
+      <LostVessels />
+    </>
+  );
 }
 
 /** Undefined while a signed-in account's stored data is being opened. */

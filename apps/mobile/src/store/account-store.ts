@@ -20,12 +20,22 @@ interface Account {
 }
 
 export const useAccount = create<Account>()(
-  persist((): Account => ({ origin: defaultOrigin(), user: null, token: null, activeVesselId: null, destination: null, askPassword: false }), {
-    name: "account",
-    storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ token, ...rest }) => rest,
-    skipHydration: true,
-  }),
+  persist(
+    (): Account => ({
+      origin: defaultOrigin(),
+      user: null,
+      token: null,
+      activeVesselId: null,
+      destination: null,
+      askPassword: false,
+    }),
+    {
+      name: "account",
+      storage: createJSONStorage(() => AsyncStorage),
+      partialize: ({ token, ...rest }) => rest,
+      skipHydration: true,
+    },
+  ),
 );
 
 /** A token is filed under its server, so it can never be sent to another. SecureStore keys allow only `\w.-`. */
@@ -39,7 +49,10 @@ export async function restoreAccount(): Promise<void> {
 
 export async function rememberSignIn({ token, user }: SignedIn): Promise<void> {
   await secrets.set(tokenKey(), token);
-  usePreferences.setState(({ language, helm }) => ({ language: user.locale ?? language, helm: user.helmTheme || helm }));
+  usePreferences.setState(({ language, helm }) => ({
+    language: user.locale ?? language,
+    helm: user.helmTheme || helm,
+  }));
   useAccount.setState((before) => ({
     token,
     user,

@@ -61,6 +61,7 @@ const REPORTS = {
   ],
   battery: [
     "the battery is very hot",
+    "our service bank feels hot",
     "battery is old and swollen",
     "la batería está hinchada",
     "la batteria è calda",

@@ -1,6 +1,12 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { findFaultCodes, mentionsFaultCode, normalizeFaultCode, parseFaultCodes, sameFaultCode } from "./fault-code-forms";
+import {
+  findFaultCodes,
+  mentionsFaultCode,
+  normalizeFaultCode,
+  parseFaultCodes,
+  sameFaultCode,
+} from "./fault-code-forms";
 
 const check = (property) => fc.assert(property, { seed: 7, numRuns: 200 });
 const number = fc.integer({ min: 1, max: 999 });

@@ -18,6 +18,13 @@ export type SearchHit = z.infer<typeof searchHitSchema>;
 
 export const proposalsSchema = z.object({
   faultCodes: z.array(z.object({ ...source, code: z.string(), meaning: z.string() })),
-  tasks: z.array(z.object({ ...source, title: z.string(), intervalHours: z.number().nullable(), intervalMonths: z.int().nullable() })),
+  tasks: z.array(
+    z.object({
+      ...source,
+      title: z.string(),
+      intervalHours: z.number().nullable(),
+      intervalMonths: z.int().nullable(),
+    }),
+  ),
 });
 export type Proposals = z.infer<typeof proposalsSchema>;

@@ -57,7 +57,11 @@ async function deliver(task: MailTask, message: Mail): Promise<void> {
   try {
     await sendMail(message);
   } catch (error) {
-    const { responseCode = 0, response = "", code } = error as { responseCode?: number; response?: string; code?: string };
+    const {
+      responseCode = 0,
+      response = "",
+      code,
+    } = error as { responseCode?: number; response?: string; code?: string };
     const problem = responseCode >= 500 ? "refused" : responseCode ? "deferred" : "unreachable";
     await noteMail(task, { problem, serverReply: shortened(response.replaceAll("\0", ""), 300) });
     // The mail server's words may name the recipient, so they stay out of the log.

@@ -37,7 +37,9 @@ export const currentOrder = async (id: string): Promise<WorkOrder> => presentOrd
 /** Every change goes through the order's own row, which is what brings its events to devices too. */
 export async function changeOrder(row: Rows.WorkOrder, change: OrderChange, event?: Happening): Promise<WorkOrder> {
   if (event) {
-    await db().workOrderEvent.createMany({ data: { revision: row.revision, ...event, orderId: row.id, at: new Date() } });
+    await db().workOrderEvent.createMany({
+      data: { revision: row.revision, ...event, orderId: row.id, at: new Date() },
+    });
   }
   return presentOrder(await db().workOrder.update({ where: { id: row.id }, data: change, include: ORDER_INCLUDES }));
 }

@@ -41,5 +41,9 @@ export async function setWorkOrderStatus(
 export async function revokeShopLink(caller: Caller, { id }: RouteInput<"revokeShopLink">): Promise<WorkOrder> {
   const { row } = await requireOrder(caller, id, "dispatch");
   if (!row.linkToken) return currentOrder(id);
-  return changeOrder(row, { linkToken: null, version: { increment: 1 } }, { kind: "link_revoked", userId: caller.userId });
+  return changeOrder(
+    row,
+    { linkToken: null, version: { increment: 1 } },
+    { kind: "link_revoked", userId: caller.userId },
+  );
 }

@@ -12,7 +12,10 @@ async function requireShop(caller: Caller, id: string, capability: Capability): 
   return shop;
 }
 
-export async function listShops(caller: Caller, { workspaceId, ...paging }: RouteInput<"listShops">): Promise<Page<Shop>> {
+export async function listShops(
+  caller: Caller,
+  { workspaceId, ...paging }: RouteInput<"listShops">,
+): Promise<Page<Shop>> {
   requireWorkspace(caller, workspaceId, "read");
   return pageById(
     paging,

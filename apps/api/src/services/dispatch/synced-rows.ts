@@ -4,7 +4,10 @@ import { db, type Prisma, type Rows } from "../../lib/database";
 export const ORDER_INCLUDES = {
   shop: true,
   revisions: { omit: { sheet: true }, orderBy: { revision: "asc" } },
-  events: { include: { user: { select: { displayName: true, email: true } } }, orderBy: [{ at: "asc" }, { id: "asc" }] },
+  events: {
+    include: { user: { select: { displayName: true, email: true } } },
+    orderBy: [{ at: "asc" }, { id: "asc" }],
+  },
 } satisfies Prisma.WorkOrderInclude;
 
 export type OrderRow = Prisma.WorkOrderGetPayload<{ include: typeof ORDER_INCLUDES }>;

@@ -7,5 +7,7 @@ export function OpenInApp({ path }: { path: string }) {
   const t = useWords();
   const link = phoneLink?.(path);
   if (!link) return null;
-  return <Button look="quiet" icon="phone-portrait-outline" label={t("auth.openInApp")} onPress={() => openURL(link)} />;
+  return (
+    <Button look="quiet" icon="phone-portrait-outline" label={t("auth.openInApp")} onPress={() => openURL(link)} />
+  );
 }

@@ -24,7 +24,9 @@ export function PasswordSheet({ onClose, justMailed }: { onClose(): void; justMa
       }}
     >
       {!hasPassword && <Text ink="muted">{t("auth.noPassword")}</Text>}
-      {needsCurrent && <PasswordField name="currentPassword" label={t("auth.currentPassword")} hint={t("auth.currentPasswordHint")} />}
+      {needsCurrent && (
+        <PasswordField name="currentPassword" label={t("auth.currentPassword")} hint={t("auth.currentPasswordHint")} />
+      )}
       <PasswordField name="password" label={t("auth.newPassword")} isNew />
     </FormSheet>
   );

@@ -21,11 +21,20 @@ export function SignInScreen() {
   return (
     <WelcomePage>
       {user && !token && <Notice message={t("auth.expired")} />}
-      {choosingServer || !origin ? <ServerPanel onDone={() => setChoosingServer(false)} /> : <AuthForm email={user?.email} />}
+      {choosingServer || !origin ? (
+        <ServerPanel onDone={() => setChoosingServer(false)} />
+      ) : (
+        <AuthForm email={user?.email} />
+      )}
       <Column gap="none">
         <Button look="quiet" icon="qr-code-outline" label={t("auth.scan")} onPress={() => go.navigate("ScanQr")} />
         {canChooseServer && origin && !choosingServer ? (
-          <Button look="quiet" icon="server-outline" label={t("auth.server.change", { origin })} onPress={() => setChoosingServer(true)} />
+          <Button
+            look="quiet"
+            icon="server-outline"
+            label={t("auth.server.change", { origin })}
+            onPress={() => setChoosingServer(true)}
+          />
         ) : null}
         <OpenInApp path={destination ?? HOME_PATH} />
       </Column>

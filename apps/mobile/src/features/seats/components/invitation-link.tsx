@@ -12,7 +12,8 @@ export interface IssuedLink {
 export function InvitationLink({ seat: { inviteEmail: email, inviteUrl }, mail }: IssuedLink) {
   const t = useWords();
   const server = useServerStatus();
-  const copy = async (): Promise<void> => toast(t((await setStringAsync(inviteUrl)) ? "seats.copied" : "common.unexpected"));
+  const copy = async (): Promise<void> =>
+    toast(t((await setStringAsync(inviteUrl)) ? "seats.copied" : "common.unexpected"));
   return (
     <Panel title={t("seats.ready")} icon="link-outline">
       {mail && server?.mail && <Notice tone="good" message={t("seats.mailed", { email })} />}

@@ -20,7 +20,14 @@ export function TermsFields({ workspaceId }: { workspaceId: string }) {
       <Panel title={t("seats.role")} icon="key-outline">
         <Column gap="xs" role="radiogroup" aria-label={t("seats.role")}>
           {ROLES.map((value) => (
-            <CheckRow key={value} radio label={t(`fleet.roles.${value}`)} detail={t(`seats.may.${value}`)} checked={role.value === value} onChange={() => role.onChange(value)} />
+            <CheckRow
+              key={value}
+              radio
+              label={t(`fleet.roles.${value}`)}
+              detail={t(`seats.may.${value}`)}
+              checked={role.value === value}
+              onChange={() => role.onChange(value)}
+            />
           ))}
         </Column>
       </Panel>
@@ -29,9 +36,19 @@ export function TermsFields({ workspaceId }: { workspaceId: string }) {
           <Text ink="muted">{t("seats.adminsHaveAll")}</Text>
         ) : (
           <>
-            <FormChoice name="scope" label={t("seats.scope")} choices={scopes} hint={scope === "all" ? t("seats.allHint") : undefined} />
+            <FormChoice
+              name="scope"
+              label={t("seats.scope")}
+              choices={scopes}
+              hint={scope === "all" ? t("seats.allHint") : undefined}
+            />
             {scope === "chosen" && (
-              <FormChoice many name="vesselIds" label={t("seats.vessels")} choices={vessels.map(({ id, name }) => ({ value: id, label: name }))} />
+              <FormChoice
+                many
+                name="vesselIds"
+                label={t("seats.vessels")}
+                choices={vessels.map(({ id, name }) => ({ value: id, label: name }))}
+              />
             )}
           </>
         )}

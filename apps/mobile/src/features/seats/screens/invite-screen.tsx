@@ -23,12 +23,21 @@ function Invite({ workspace }: { workspace: Workspace }) {
   const [issued, setIssued] = useState<IssuedLink>();
   const activeId = useAccount(({ activeVesselId }) => activeVesselId);
   const vesselIds = useVesselsOf(workspace.id).flatMap(({ id }) => (id === activeId ? id : []));
-  const form = useSchemaForm(invitationForm, { inviteEmail: "", role: "member", scope: "chosen", vesselIds, lastDay: null });
+  const form = useSchemaForm(invitationForm, {
+    inviteEmail: "",
+    role: "member",
+    scope: "chosen",
+    vesselIds,
+    lastDay: null,
+  });
   const { isDirty } = useFormState({ control: form.control });
   const title = t("seats.invite");
   if (issued)
     return (
-      <Page title={title} footer={<Button label={t("common.done")} onPress={() => go.popTo("Seats", { workspaceId: workspace.id })} />}>
+      <Page
+        title={title}
+        footer={<Button label={t("common.done")} onPress={() => go.popTo("Seats", { workspaceId: workspace.id })} />}
+      >
         <InvitationLink {...issued} />
       </Page>
     );
@@ -52,8 +61,16 @@ function Invite({ workspace }: { workspace: Workspace }) {
       }}
     >
       <Panel title={t("seats.who")} icon="person-add-outline">
-        <FormText name="inviteEmail" label={t("auth.email")} inputMode="email" autoCapitalize="none" autoCorrect={false} />
-        {canMail && <CheckRow label={t("seats.byMail")} detail={t("seats.byMailHint")} checked={mail} onChange={setMail} />}
+        <FormText
+          name="inviteEmail"
+          label={t("auth.email")}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        {canMail && (
+          <CheckRow label={t("seats.byMail")} detail={t("seats.byMailHint")} checked={mail} onChange={setMail} />
+        )}
       </Panel>
       <TermsFields workspaceId={workspace.id} />
     </FormPage>

@@ -19,8 +19,15 @@ export function JoinScreen() {
   const token = useParams<"Join">()?.token ?? "";
   const path = `app/join?token=${encodeURIComponent(token)}`;
   const email = useAccount((account) => account.token && account.user?.email);
-  const invitation = useQuery({ queryKey: ["invitation", token], queryFn: () => callApi("previewInvitation", { token }) });
-  const { mutate: accept, error, isPending } = useMutation({
+  const invitation = useQuery({
+    queryKey: ["invitation", token],
+    queryFn: () => callApi("previewInvitation", { token }),
+  });
+  const {
+    mutate: accept,
+    error,
+    isPending,
+  } = useMutation({
     mutationFn: () => changeFleet(callApi("acceptSeat", { token })),
     onSuccess({ vesselId }) {
       if (vesselId) chooseVessel(vesselId);
@@ -47,9 +54,17 @@ export function JoinScreen() {
       <Loaded query={invitation}>
         {({ invitedBy, workspaceName, role, vesselNames, endsAt, inviteEmail }) => (
           <>
-            <Panel title={t("fleet.mail.subject", { inviter: invitedBy, workspace: workspaceName })} icon="boat-outline">
+            <Panel
+              title={t("fleet.mail.subject", { inviter: invitedBy, workspace: workspaceName })}
+              icon="boat-outline"
+            >
               <Fact label={t("seats.vessels")} value={vesselNames.join(", ")} />
-              <Fact label={t("seats.role")} value={[t(`fleet.roles.${role}`), endsAt && t("seats.until", { date: day(endsAt) })].filter(Boolean).join(" · ")} />
+              <Fact
+                label={t("seats.role")}
+                value={[t(`fleet.roles.${role}`), endsAt && t("seats.until", { date: day(endsAt) })]
+                  .filter(Boolean)
+                  .join(" · ")}
+              />
               {email ? (
                 <>
                   {error && <Notice tone="danger" message={explain(error)} />}

@@ -24,7 +24,11 @@ export function SeatActivityScreen() {
       onRefresh={events.refetch}
       blank={<Loaded query={events}>{() => <Blank icon="time-outline" message={t("seats.noActivity")} />}</Loaded>}
       renderRow={(event) => (
-        <ListRow card title={t(`seats.did.${event.action}`, { actor: named(event.actorName), subject: named(event.subjectName) })} detail={terms(event)}>
+        <ListRow
+          card
+          title={t(`seats.did.${event.action}`, { actor: named(event.actorName), subject: named(event.subjectName) })}
+          detail={terms(event)}
+        >
           <Text variant="caption" ink="muted">
             {moment(event.createdAt)}
           </Text>

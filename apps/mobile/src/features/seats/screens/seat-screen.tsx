@@ -16,7 +16,8 @@ function OpenInvitation({ id }: { id: string }) {
   const t = useWords();
   const canMail = useServerStatus()?.mail;
   const [issued, setIssued] = useState<IssuedLink>();
-  const renew = async (mail: boolean): Promise<void> => setIssued({ seat: await changeFleet(callApi("resendSeat", { id, mail })), mail });
+  const renew = async (mail: boolean): Promise<void> =>
+    setIssued({ seat: await changeFleet(callApi("resendSeat", { id, mail })), mail });
   if (issued) return <InvitationLink {...issued} />;
   return (
     <Panel title={t("seats.status.invited")} icon="mail-outline">
@@ -49,7 +50,8 @@ function EditSeat({ seat }: { seat: Seat }) {
       onSubmit={async (terms) => {
         const changed = form.changed(terms);
         const { endsAt, ...access } = toRequest(terms);
-        if (Object.keys(changed).length) await changeFleet(callApi("updateSeat", { id, ...access, ...("lastDay" in changed && { endsAt }) }));
+        if (Object.keys(changed).length)
+          await changeFleet(callApi("updateSeat", { id, ...access, ...("lastDay" in changed && { endsAt }) }));
         go.popTo("Seats", { workspaceId });
       }}
     >

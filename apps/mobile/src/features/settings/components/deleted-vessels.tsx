@@ -17,8 +17,16 @@ export function DeletedVessels({ workspaceId }: { workspaceId: string }) {
   return (
     <Panel flush title={t("settings.deletedVessels")} icon="trash-outline">
       {vessels.map(({ id, name, deletedAt }) => (
-        <ListRow key={id} title={name} detail={deletedAt ? t("settings.deletedOn", { date: day(deletedAt), days: GRACE_DAYS }) : undefined}>
-          <Button look="secondary" label={t("settings.restore", { name })} onPress={() => changeFleet(callApi("restoreVessel", { id }))} />
+        <ListRow
+          key={id}
+          title={name}
+          detail={deletedAt ? t("settings.deletedOn", { date: day(deletedAt), days: GRACE_DAYS }) : undefined}
+        >
+          <Button
+            look="secondary"
+            label={t("settings.restore", { name })}
+            onPress={() => changeFleet(callApi("restoreVessel", { id }))}
+          />
         </ListRow>
       ))}
     </Panel>

@@ -18,7 +18,10 @@ export function noteProfile(user: User): void {
 async function exchangeProfile(): Promise<null> {
   const before = useAccount.getState().user;
   const { language, helm } = usePreferences.getState();
-  const mine = { ...(language !== before?.locale && { locale: language }), ...(helm !== before?.helmTheme && { helmTheme: helm }) };
+  const mine = {
+    ...(language !== before?.locale && { locale: language }),
+    ...(helm !== before?.helmTheme && { helmTheme: helm }),
+  };
   if (!Object.keys(mine).length) noteProfile(await callApi("getMe", {}));
   else {
     const saved = await callApi("updateMe", mine);
@@ -32,7 +35,13 @@ async function exchangeProfile(): Promise<null> {
 /** Language and helm mode act on the device at once, and follow the user to other devices when there is a connection. */
 export function useProfileSync(): void {
   const { language, helm } = usePreferences();
-  const known = useAccount(({ user }) => [user?.locale, user?.helmTheme]. join());
+  const known = useAccount(({ user }) => [user?.locale, user?.helmTheme].join());
   // A query, so that it runs again on reconnecting; its key makes it run after each change on either side.
-  useQuery({ queryKey: ["profile", language, helm, known], queryFn: exchangeProfile, staleTime: 0, gcTime: 0, refetchInterval: REFRESH_MS });
+  useQuery({
+    queryKey: ["profile", language, helm, known],
+    queryFn: exchangeProfile,
+    staleTime: 0,
+    gcTime: 0,
+    refetchInterval: REFRESH_MS,
+  });
 }

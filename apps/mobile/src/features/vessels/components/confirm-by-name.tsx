@@ -18,9 +18,19 @@ export function ConfirmByName({ action, consequences, name, onConfirm, onClose }
   const [error, setError] = useState<string>();
   const confirm = (): Promise<void> => onConfirm(typed).then(onClose, (failure: unknown) => setError(explain(failure)));
   return (
-    <Sheet title={action} onClose={onClose} footer={<Button look="danger" label={action} disabled={!isSameName(typed, name)} onPress={confirm} />}>
+    <Sheet
+      title={action}
+      onClose={onClose}
+      footer={<Button look="danger" label={action} disabled={!isSameName(typed, name)} onPress={confirm} />}
+    >
       <Text>{consequences}</Text>
-      <Input label={t("fleet.wrongName", { name })} value={typed} onChangeText={setTyped} error={error} autoCorrect={false} />
+      <Input
+        label={t("fleet.wrongName", { name })}
+        value={typed}
+        onChangeText={setTyped}
+        error={error}
+        autoCorrect={false}
+      />
     </Sheet>
   );
 }

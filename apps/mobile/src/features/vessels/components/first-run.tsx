@@ -12,12 +12,18 @@ export function FirstRun() {
   const go = useGo();
   const vessels = useVessels();
   const workspaces = useWorkspaces();
-  const settings = <IconButton icon="settings-outline" label={t("settings.title")} onPress={() => go.navigate("Settings")} />;
+  const settings = (
+    <IconButton icon="settings-outline" label={t("settings.title")} onPress={() => go.navigate("Settings")} />
+  );
   const addVessel = (workspaceId: string): void => go.navigate("AddVessel", { workspaceId });
   if (workspaces.data?.length === 0) return <WorkspaceForm actions={settings} onCreated={addVessel} />;
   const own = workspaces.data?.find(({ role }) => role === "admin");
   return (
-    <Page title={t("common.appName")} actions={settings} onRefresh={() => Promise.all([vessels.refetch(), workspaces.refetch()])}>
+    <Page
+      title={t("common.appName")}
+      actions={settings}
+      onRefresh={() => Promise.all([vessels.refetch(), workspaces.refetch()])}
+    >
       <Loaded query={workspaces}>
         {(list) => (
           <>
@@ -27,7 +33,12 @@ export function FirstRun() {
             </Blank>
             <Panel flush title={t("settings.workspaces")} icon="business-outline">
               {list.map(({ id, name, role }) => (
-                <ListRow key={id} title={name} detail={t(`fleet.roles.${role}`)} onPress={() => go.navigate("Workspace", { workspaceId: id })} />
+                <ListRow
+                  key={id}
+                  title={name}
+                  detail={t(`fleet.roles.${role}`)}
+                  onPress={() => go.navigate("Workspace", { workspaceId: id })}
+                />
               ))}
             </Panel>
           </>

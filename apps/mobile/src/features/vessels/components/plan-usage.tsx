@@ -42,6 +42,13 @@ export function LimitNotice({ workspace, limited }: Props) {
 }
 
 const useStyles = themedStyles(({ colors, borderWidth }) => ({
-  track: { height: space.md, borderRadius: radius.round, borderWidth, borderColor: colors.line, backgroundColor: colors.tint, overflow: "hidden" },
+  track: {
+    height: space.md,
+    borderRadius: radius.round,
+    borderWidth,
+    borderColor: colors.line,
+    backgroundColor: colors.tint,
+    overflow: "hidden",
+  },
   fill: { height: "100%", backgroundColor: colors.primary },
 }));

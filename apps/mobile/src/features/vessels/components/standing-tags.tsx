@@ -13,5 +13,7 @@ export function StandingTags({ standing }: { standing: VesselStanding }) {
   const t = useWords();
   const counts = COUNTS.filter(({ key }) => standing[key] > 0);
   if (!counts.length) return <Tag tone="good" icon="checkmark" label={t("vessels.standing.clear")} />;
-  return counts.map(({ key, ...look }) => <Tag key={key} {...look} label={t(`vessels.standing.${key}`, { count: standing[key] })} />);
+  return counts.map(({ key, ...look }) => (
+    <Tag key={key} {...look} label={t(`vessels.standing.${key}`, { count: standing[key] })} />
+  ));
 }

@@ -11,7 +11,12 @@ import { StandingTags } from "./standing-tags";
 
 const SEARCH_FROM = 7;
 
-const folded = (text: string): string => text.normalize("NFD").replace(/[\u0300-\u036f]/g, "").toLowerCase().trim();
+const folded = (text: string): string =>
+  text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase()
+    .trim();
 const byName = (a: { name: string }, b: { name: string }): number => a.name.localeCompare(b.name);
 
 export function VesselSwitcher({ active, onClose }: { active: Vessel; onClose(): void }) {
@@ -23,7 +28,9 @@ export function VesselSwitcher({ active, onClose }: { active: Vessel; onClose():
   const known = useWorkspaces().data ?? [];
   // The two lists are fetched apart, and a vessel must show though its workspace has not come yet.
   const workspaces = new Map([
-    ...vessels.map(({ workspaceId, role }) => [workspaceId, { id: workspaceId, name: t("vessels.workspace"), role }] as const),
+    ...vessels.map(
+      ({ workspaceId, role }) => [workspaceId, { id: workspaceId, name: t("vessels.workspace"), role }] as const,
+    ),
     ...known.map(({ id, name, role }) => [id, { id, name, role }] as const),
   ]);
   const groups = [...workspaces.values()]
@@ -44,12 +51,26 @@ export function VesselSwitcher({ active, onClose }: { active: Vessel; onClose():
     <Sheet
       title={t("vessels.switch")}
       onClose={onClose}
-      footer={<Button look="secondary" icon="speedometer-outline" label={t("vessels.fleet")} onPress={closing(() => go.navigate("Fleet"))} />}
+      footer={
+        <Button
+          look="secondary"
+          icon="speedometer-outline"
+          label={t("vessels.fleet")}
+          onPress={closing(() => go.navigate("Fleet"))}
+        />
+      }
     >
-      {vessels.length >= SEARCH_FROM && <Input bare label={t("vessels.search")} value={search} onChangeText={setSearch} autoCorrect={false} />}
+      {vessels.length >= SEARCH_FROM && (
+        <Input bare label={t("vessels.search")} value={search} onChangeText={setSearch} autoCorrect={false} />
+      )}
       {!groups.length && <Text ink="muted">{t("vessels.noMatch")}</Text>}
       {groups.map(({ workspace, found }) => (
-        <Panel key={workspace.id} flush title={workspace.name} aside={<Tag label={t(`fleet.roles.${workspace.role}`)} />}>
+        <Panel
+          key={workspace.id}
+          flush
+          title={workspace.name}
+          aside={<Tag label={t(`fleet.roles.${workspace.role}`)} />}
+        >
           {found.map(({ id, name, type, homePort }) => {
             const standing = standings.get(id);
             return (

@@ -14,7 +14,14 @@ import { WorkspaceScope } from "../components/workspace-scope";
 function AddVessel({ workspace }: { workspace: Workspace }) {
   const t = useWords();
   const go = useGo();
-  const form = useSchemaForm(vesselFields, { name: "", type: "", lengthM: null, buildYear: null, hullId: "", homePort: "" });
+  const form = useSchemaForm(vesselFields, {
+    name: "",
+    type: "",
+    lengthM: null,
+    buildYear: null,
+    hullId: "",
+    homePort: "",
+  });
   const { isDirty } = useFormState({ control: form.control });
   if (workspace.vesselsUsed >= workspace.vesselLimit && !isDirty)
     return (

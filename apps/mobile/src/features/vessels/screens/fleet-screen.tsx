@@ -37,7 +37,11 @@ export function FleetScreen() {
       title={t("vessels.fleet")}
       rows={rows}
       onRefresh={fleet.refetch}
-      header={rows.length > 0 && <Text variant="heading">{count ? t("vessels.needAttention", { count }) : t("vessels.allWell")}</Text>}
+      header={
+        rows.length > 0 && (
+          <Text variant="heading">{count ? t("vessels.needAttention", { count }) : t("vessels.allWell")}</Text>
+        )
+      }
       blank={<Loaded query={fleet}>{() => <Blank icon="boat-outline" message={t("vessels.none")} />}</Loaded>}
       renderRow={({ id, name, workspaceId, homePort, standing }) => (
         <ListRow
