@@ -75,6 +75,11 @@ export class EditQueue {
     return run;
   }
 
+  /** Puts a refused edit back in line, in its old place and with its old time. */
+  async retry(edit: QueuedEdit): Promise<void> {
+    await this.replace({ ...edit, state: "waiting", refusal: undefined });
+  }
+
   async remove(ids: string[]): Promise<void> {
     if (!ids.length) return;
     const gone = new Set(ids);

@@ -288,7 +288,7 @@ export function updateServiceRecordEdit(
 }
 
 export function addServiceNoteEdit(
-  record: ServiceRecord,
+  record: Pick<ServiceRecord, "id" | "vesselId" | "description">,
   text: string,
   { id: noteId, now }: Stamp,
 ): Edit<"addServiceNote"> {

@@ -1,4 +1,5 @@
 import type { ScreenEntry } from "@/lib/screens";
+import { UnsentEditsScreen } from "./unsent-edits-screen";
 
 declare module "@/lib/screens" {
   interface ScreenParams {
@@ -6,4 +7,4 @@ declare module "@/lib/screens" {
   }
 }
 
-export const offlineScreens: ScreenEntry[] = [];
+export const offlineScreens: ScreenEntry[] = [{ name: "UnsentEdits", component: UnsentEditsScreen, path: "unsent" }];
