@@ -253,6 +253,26 @@ describe("mail", () => {
     await expect.poll(() => mailbox.to(shop.email)[1]?.subject).toMatch(/^Cancelled/);
   });
 
+  test("correcting the shop's address drops a mail that is still being retried", async () => {
+    const { owner, id, shop, mailState } = await issuedOrder();
+    mailbox.refuseWith = 451;
+    onTestFinished(() => void (mailbox.refuseWith = undefined));
+    await owner.ok("sendWorkOrder", { id, via: "email" });
+    await expect.poll(mailState).toMatchObject({ state: "queued", problem: "deferred" });
+    await owner.ok("updateShop", { id: shop.id, email: "office@yard.test" });
+    expect(await mailState()).toBeNull();
+  });
+
+  test("correcting a new shop's language opens a revision, though the order went to another before", async () => {
+    const { owner, id, workspaceId } = await issuedOrder();
+    await owner.ok("sendWorkOrder", { id, via: "share" });
+    const next = await owner.ok("createShop", { workspaceId, name: "Werft", language: "en" });
+    await owner.ok("updateWorkOrder", { id, shopId: next.id });
+    expect(await owner.ok("issueWorkOrder", { id })).toMatchObject({ status: "sent", revising: false });
+    await owner.ok("updateShop", { id: next.id, language: "de" });
+    expect((await owner.ok("getWorkOrder", { id })).revising).toBe(true);
+  });
+
   test("a refusal is shown with its reason, and sending is limited", async () => {
     const { owner, id, mailState } = await issuedOrder();
     mailbox.refuseWith = 550;

@@ -1,7 +1,7 @@
-import type { Capability, Page, RouteInput, Shop } from "@ledger/shared";
+import { OPEN_ORDER_STATUSES, type Capability, type Page, type RouteInput, type Shop } from "@ledger/shared";
 import { requireWorkspace, type Caller } from "../../access";
 import { notFound } from "../../lib/api-error";
-import { db, lock, type Rows } from "../../lib/database";
+import { db, lock, Prisma, type Rows } from "../../lib/database";
 import { pageById } from "../paging";
 import { presentShop } from "./synced-rows";
 
@@ -43,8 +43,15 @@ export async function updateShop(caller: Caller, { id, ...data }: RouteInput<"up
   // Its orders carry the shop to devices, and one not yet sent must not go out in the wrong language.
   const where = { shopId: id, vesselId: { in: vesselIds } };
   await db().workOrder.updateMany({ where, data: { version: { increment: 1 } } });
-  if (shop.language !== before.language)
-    await db().workOrder.updateMany({ where: { ...where, status: "issued" }, data: { revising: true } });
+  if (shop.language !== before.language) {
+    const unsent = { status: { in: OPEN_ORDER_STATUSES }, revision: { gt: 0 }, sentRevision: null };
+    await db().workOrder.updateMany({ where: { ...where, ...unsent }, data: { revising: true } });
+  }
+  if (shop.email !== before.email) {
+    // A mail that is still being retried would take the PDF and its link to the old address.
+    const queued = { mail: { path: ["state"], equals: "queued" } };
+    await db().workOrder.updateMany({ where: { ...where, ...queued }, data: { mail: Prisma.DbNull } });
+  }
   return presentShop(shop);
 }
 
