@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { contract, hasBody } from "@ledger/shared";
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
 import { db, sqlTransaction } from "../apps/api/src/lib/database";
@@ -6,8 +5,9 @@ import { log } from "../apps/api/src/lib/log";
 import { listTables } from "../apps/api/src/repositories/tables.repository";
 import { startMailbox } from "../apps/api/test/mailbox";
 import { useServer } from "../apps/api/test/server";
-import { photoFile, stockVessel } from "../apps/api/test/stocked-vessel";
+import { photoFile } from "../apps/api/test/stocked-vessel";
 import { badInputs, goodInput, RAW_JSON } from "./support/inputs";
+import { newWorld } from "./support/world";
 
 const SEED = Number(process.env.BAD_INPUT_SEED ?? 9);
 const CASES_PER_FIELD = 8;
@@ -19,35 +19,6 @@ let mailbox;
 beforeAll(async () => (mailbox = await startMailbox()));
 afterAll(() => mailbox.stop());
 const server = useServer(() => ({ SMTP_URL: mailbox.url }));
-
-async function newWorld() {
-  const owner = await server.signUp();
-  const stock = await stockVessel(owner);
-  const { vessel, equipment, document, session, order, shop, seat, photo, qrAccess } = stock;
-  await db().workspace.update({ where: { id: vessel.workspaceId }, data: { plan: "fleet" } });
-  await owner.ok("sendWorkOrder", { id: order.id, via: "share" });
-  const [message] = await owner.ok("listMessages", { sessionId: session.id });
-  const { linkToken } = await db().workOrder.findUnique({ where: { id: order.id } });
-  const byName = {
-    ...{ workspaceId: vessel.workspaceId, vesselId: vessel.id, equipmentId: equipment.id, documentId: document.id },
-    ...{ sessionId: session.id, shopId: shop.id, key: photo.key, photoKey: photo.key, token: seat.inviteToken },
-    ...{ email: owner.email, password: owner.password, currentPassword: owner.password, confirmName: vessel.name },
-  };
-  // What a path's parameter names, by the word before it.
-  const byPath = {
-    ...{ workspaces: vessel.workspaceId, vessels: vessel.id, equipment: equipment.id, documents: document.id },
-    ...{ sessions: session.id, messages: message.id, "work-orders": order.id, shops: shop.id, seats: seat.id },
-    ...{ tasks: stock.task.id, "fault-codes": stock.faultCode.id, "service-records": stock.record.id },
-    ...{ "qr-access": qrAccess.id, photos: photo.key, t: qrAccess.token, w: linkToken },
-  };
-  const knownIn = (route) => (name) => {
-    const [, noun] = new RegExp(`/([\\w-]+)/:${name}\\b`).exec(route.path) ?? [];
-    if (name === "inviteEmail" || (name === "email" && route === contract.signUp))
-      return `${randomUUID()}@example.test`;
-    return byPath[noun] ?? byName[name] ?? (/^id$|Id$/.test(name) ? randomUUID() : undefined);
-  };
-  return { owner, knownIn };
-}
 
 function toJson(value) {
   if (value?.[RAW_JSON]) return value[RAW_JSON];
@@ -100,7 +71,9 @@ const ENDS_SOMETHING =
 let sharedWorld;
 
 test.each(Object.entries(contract))("%s: bad input gives no server error and no partial write", async (name, route) => {
-  const { owner, knownIn } = ENDS_SOMETHING.test(name) ? await newWorld() : (sharedWorld ??= await newWorld());
+  const { owner, knownIn } = ENDS_SOMETHING.test(name)
+    ? await newWorld(server)
+    : (sharedWorld ??= await newWorld(server));
   const good = goodInput(route, knownIn(route));
   expect(good, "an input that the schema accepts").toBeDefined();
   const seed = SEED + Buffer.from(name).reduce((hash, byte) => (hash * 31 + byte) % 1e9);

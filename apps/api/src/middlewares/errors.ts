@@ -53,5 +53,6 @@ export const answerWithFailure: ErrorRequestHandler = (thrown, request, response
   if (response.headersSent) return void response.destroy();
   const { status, error, retryAfterSeconds } = describeFailure(thrown, translator(visitorOf(request).language));
   if (retryAfterSeconds) response.set("Retry-After", String(retryAfterSeconds));
-  response.status(status).json({ error });
+  // A handler may have named a file's type before it failed, and `json` would keep that.
+  response.status(status).type("json").json({ error });
 };

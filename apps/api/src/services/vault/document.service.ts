@@ -45,6 +45,7 @@ export async function listDocuments(
   { vesselId, equipmentId, kind, ...paging }: RouteInput<"listDocuments">,
 ): Promise<Page<VaultDocument>> {
   await requireVessel(caller, vesselId, "read");
+  if (equipmentId) await requireEquipmentAboard(vesselId, [equipmentId]);
   const equipmentIds = equipmentId ? { has: equipmentId } : undefined;
   return pageById(
     paging,
