@@ -173,8 +173,11 @@ test("acceptance 10: a day-old record offers no edit and takes a note", async ({
   });
   await signIn(page, owner, `vessels/${vesselId}/history/${id}`);
   await expect(page.getByRole("button", { name: "Edit", exact: true })).toBeVisible();
-  await page.clock.setSystemTime(Date.now() + 25 * 3_600_000);
+  // Any answer from the server would correct the moved clock, so none may still be on its way.
+  await page.waitForLoadState("networkidle");
   await page.context().setOffline(true);
+  await expect(shown(page, "Offline", { exact: true })).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 25 * 3_600_000);
   await field(page, "New note").fill("Under warranty");
   await press(page, "Add note");
   await expect(shown(page, "is locked")).toBeVisible();
